@@ -1,0 +1,20 @@
+import { execSync } from 'node:child_process';
+import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { brotliCompressSync, constants, gzipSync } from 'node:zlib';
+
+const OUTPUT = 'dist/web';
+
+execSync(`npx expo export --platform web --output-dir ${OUTPUT}`, {
+  stdio: 'inherit',
+  env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', CI: '1' },
+});
+
+// Compressed once here, so that the server only picks a file.
+for (const name of readdirSync(OUTPUT, { recursive: true })) {
+  if (!/\.(js|ttf|wasm)$/.test(name)) continue;
+  const file = join(OUTPUT, name);
+  const bytes = readFileSync(file);
+  writeFileSync(`${file}.gz`, gzipSync(bytes, { level: 9 }));
+  writeFileSync(`${file}.br`, brotliCompressSync(bytes, { params: { [constants.BROTLI_PARAM_QUALITY]: 9 } }));
+}
