@@ -2,6 +2,7 @@ const BLANK_EDGE = /[\s\p{Cf}]/u;
 const LATIN_ACCENTS = /[\u0300-\u036f]/g;
 const APOSTROPHE_LOOKALIKES = /[`´ʹʻʼʽ]/g;
 const INVISIBLE = /\p{Default_Ignorable_Code_Point}/gu;
+const DASHES = /[\u2010-\u2015\u2212]/g;
 const WORD_BREAK = /[\s\p{P}]+/u;
 
 // Unicode does not split these into a letter and an accent.
@@ -28,6 +29,11 @@ export function cleanText(text: string): string {
   while (BLANK_EDGE.test(text.charAt(start))) start += 1;
   while (BLANK_EDGE.test(text.charAt(end - 1))) end -= 1;
   return text.slice(start, end).normalize('NFC');
+}
+
+/** A typed number or date in plain characters: no invisible marks, full-width forms or long dashes. */
+export function plainCharacters(text: string): string {
+  return text.normalize('NFKC').replace(INVISIBLE, '').replace(DASHES, '-').replace(/\s+/g, ' ').trim();
 }
 
 export function codePointCount(text: string): number {
