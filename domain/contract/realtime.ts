@@ -1,0 +1,32 @@
+import type { Notification } from './notifications';
+
+/** A kind of record. The server names the kinds that changed, and the app refetches its reads of them. */
+export type Topic =
+  | 'me'
+  | 'facility'
+  | 'family'
+  | 'people'
+  | 'waivers'
+  | 'tournaments'
+  | 'teams'
+  | 'registrations'
+  | 'payments'
+  | 'notifications'
+  | 'schedule'
+  | 'bookings'
+  | 'courtRequests'
+  | 'reels'
+  | 'passes'
+  | 'checkIns'
+  | 'inquiries'
+  | 'alertPrefs'
+  | 'healthChecks';
+
+/**
+ * What the socket sends. A client connects with `auth: { token }`; a bad token fails with the message
+ * `not_signed_in`, and the server closes the socket when its sign-in ends.
+ */
+export interface ServerEvents {
+  notification: (notification: Notification) => void;
+  changed: (topics: Topic[]) => void;
+}
