@@ -67,7 +67,13 @@ const styles = StyleSheet.create({
     backgroundColor: colors.orangeFill,
   },
   tall: { minHeight: 196 },
-  ghost: { position: 'absolute', right: -space.xs, bottom: -space.xs, pointerEvents: 'none' },
+  ghost: {
+    position: 'absolute',
+    maxWidth: '80%',
+    right: -space.xs,
+    bottom: -space.xs,
+    pointerEvents: 'none',
+  },
   bar: { minHeight: sizes.touch },
   left: { flexShrink: 1 },
 });

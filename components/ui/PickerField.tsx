@@ -1,4 +1,4 @@
-import DateTimePicker from '@react-native-community/datetimepicker';
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { type ReactElement, useState } from 'react';
 import { Keyboard, Platform, StyleSheet } from 'react-native';
 import { space } from '@/constants/space';
@@ -26,17 +26,26 @@ export function PickerField({
   const shown = value ? inWords(value) : prompt;
   const range = { minimumDate: min ? toDate(min) : undefined, maximumDate: max ? toDate(max) : undefined };
 
+  const close = (): void => setDraft(null);
+  const choose = (date: Date): void => {
+    close();
+    onChange(fromDate(date));
+  };
   const open = (): void => {
     Keyboard.dismiss();
     let start = fromDate(toDate(value));
     if (min && start < min) start = min;
     if (max && start > max) start = max;
-    setDraft(toDate(start));
-  };
-  const close = (): void => setDraft(null);
-  const choose = (date: Date): void => {
-    close();
-    onChange(fromDate(date));
+    if (Platform.OS === 'android') {
+      DateTimePickerAndroid.open({
+        mode,
+        value: toDate(start),
+        ...range,
+        onValueChange: (_event, date) => choose(date),
+      });
+    } else {
+      setDraft(toDate(start));
+    }
   };
 
   return (
@@ -52,16 +61,7 @@ export function PickerField({
           {optional && value !== '' && (
             <IconButton icon="close" label={`Clear ${frame.label}`} onPress={() => onChange('')} />
           )}
-          {draft && Platform.OS === 'android' && (
-            <DateTimePicker
-              mode={mode}
-              value={draft}
-              {...range}
-              onValueChange={(_event, date) => choose(date)}
-              onDismiss={close}
-            />
-          )}
-          {draft && Platform.OS === 'ios' && (
+          {draft && (
             <Sheet visible title={frame.label} onClose={close}>
               <DateTimePicker
                 mode={mode}

@@ -54,6 +54,9 @@ export function Sheet({ visible, onClose, title, children }: Props): ReactElemen
               accessibilityRole={null}
               accessibilityLabel={null}
               enablePanDownToClose
+              // Room to over-drag is room into which a browser scrolls the sheet when a field takes the focus.
+              enableOverDrag={false}
+              overDragResistanceFactor={0}
               enableContentPanningGesture={false}
               animationConfigs={RISE}
               handleComponent={Handle}

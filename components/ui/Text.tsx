@@ -9,7 +9,7 @@ interface Props extends TextProps {
   align?: 'left' | 'center' | 'right';
   /** The heading level, or false for none. `display`, `title` and `heading` have one by default. */
   level?: 1 | 2 | 3 | false;
-  /** Ignores the user's text size. Only for text that is part of a drawing. */
+  /** Ignores the user's text size. Only for poster-sized text and text that is part of a drawing. */
   fixedSize?: boolean;
 }
 
@@ -20,7 +20,7 @@ export function Text({
   tone = 'ink',
   align,
   level = LEVELS[variant],
-  fixedSize = false,
+  fixedSize = variant === 'display',
   style,
   ...rest
 }: Props): ReactElement {
