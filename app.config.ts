@@ -27,6 +27,13 @@ const config: ExpoConfig = {
     ['expo-splash-screen', { image: './assets/splash.png', imageWidth: 180, backgroundColor: ORANGE }],
     'expo-secure-store',
     '@react-native-community/datetimepicker',
+    [
+      'expo-image-picker',
+      {
+        photosPermission: 'Staff choose tournament flyers and highlight reels.',
+        microphonePermission: false,
+      },
+    ],
   ],
 };
 
