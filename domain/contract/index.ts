@@ -1,13 +1,17 @@
 import type { z } from 'zod';
 import { accountEndpoints } from './accounts';
+import { announcementEndpoints } from './announcements';
 import { facilityEndpoints } from './facility';
+import { gameEndpoints } from './games';
 import { inviteEndpoints } from './invites';
 import { mediaEndpoints } from './media';
 import { notificationEndpoints } from './notifications';
 import { paymentEndpoints } from './payments';
 import { peopleEndpoints } from './people';
 import { playerEndpoints } from './players';
+import { reelEndpoints } from './reels';
 import { registrationEndpoints } from './registrations';
+import { scheduleEndpoints } from './schedule';
 import { teamEndpoints } from './teams';
 import { tournamentEndpoints } from './tournaments';
 import { waiverEndpoints } from './waivers';
@@ -15,14 +19,18 @@ import { waiverEndpoints } from './waivers';
 /** Every endpoint, by name. */
 export const contract = {
   ...accountEndpoints,
+  ...announcementEndpoints,
   ...facilityEndpoints,
+  ...gameEndpoints,
   ...inviteEndpoints,
   ...mediaEndpoints,
   ...notificationEndpoints,
   ...paymentEndpoints,
   ...peopleEndpoints,
   ...playerEndpoints,
+  ...reelEndpoints,
   ...registrationEndpoints,
+  ...scheduleEndpoints,
   ...teamEndpoints,
   ...tournamentEndpoints,
   ...waiverEndpoints,
