@@ -1,8 +1,11 @@
 import type { z } from 'zod';
 import { accountEndpoints } from './accounts';
 import { announcementEndpoints } from './announcements';
+import { bookingEndpoints } from './bookings';
+import { courtRequestEndpoints } from './courtRequests';
 import { facilityEndpoints } from './facility';
 import { gameEndpoints } from './games';
+import { inquiryEndpoints } from './inquiries';
 import { inviteEndpoints } from './invites';
 import { mediaEndpoints } from './media';
 import { notificationEndpoints } from './notifications';
@@ -12,6 +15,7 @@ import { playerEndpoints } from './players';
 import { reelEndpoints } from './reels';
 import { registrationEndpoints } from './registrations';
 import { scheduleEndpoints } from './schedule';
+import { slotEndpoints } from './slots';
 import { teamEndpoints } from './teams';
 import { tournamentEndpoints } from './tournaments';
 import { waiverEndpoints } from './waivers';
@@ -20,8 +24,11 @@ import { waiverEndpoints } from './waivers';
 export const contract = {
   ...accountEndpoints,
   ...announcementEndpoints,
+  ...bookingEndpoints,
+  ...courtRequestEndpoints,
   ...facilityEndpoints,
   ...gameEndpoints,
+  ...inquiryEndpoints,
   ...inviteEndpoints,
   ...mediaEndpoints,
   ...notificationEndpoints,
@@ -31,6 +38,7 @@ export const contract = {
   ...reelEndpoints,
   ...registrationEndpoints,
   ...scheduleEndpoints,
+  ...slotEndpoints,
   ...teamEndpoints,
   ...tournamentEndpoints,
   ...waiverEndpoints,
