@@ -1,0 +1,11 @@
+import type { MenuItem } from './Menu';
+
+export const staffMenu: MenuItem[] = [
+  { to: 'StaffCheckIn', label: 'Check-in', icon: 'scan-outline' },
+
+  { to: 'StaffRequests', label: 'Requests', icon: 'file-tray-outline' },
+
+  { to: 'StaffPayments', label: 'Desk payments', icon: 'cash-outline' },
+
+  { to: 'StaffHealth', label: 'Health log', icon: 'pulse-outline' },
+];

@@ -1,0 +1,32 @@
+import type { ReactElement } from 'react';
+import type { ScreenProps } from '@/app/navigation/types';
+import { ProfileReminder } from '@/app/profile/ProfileReminder';
+import { Page } from '@/components/Page';
+import { MenuRow } from '@/components/ui/MenuRow';
+import { Wordmark } from '@/components/ui/Wordmark';
+import { formatDay } from '@/domain/rules/calendar';
+import { useIsStaff, useMe } from '@/hooks/account';
+import { useToday } from '@/hooks/useToday';
+
+export function HomeScreen({ navigation }: ScreenProps<'Tabs'>): ReactElement {
+  const firstName = useMe().data?.name?.split(/\s/)[0];
+  const staff = useIsStaff();
+  const today = useToday();
+  return (
+    <Page
+      title={firstName ? `Hi, ${firstName}` : 'Hi there'}
+      line={formatDay(today, 'weekday')}
+      ghost="Home"
+      left={<Wordmark inverse />}
+    >
+      <ProfileReminder />
+      {staff && (
+        <MenuRow
+          icon="briefcase-outline"
+          label="Staff tools"
+          onPress={() => navigation.navigate('StaffTools')}
+        />
+      )}
+    </Page>
+  );
+}

@@ -1,0 +1,31 @@
+import { NavigationContainer } from '@react-navigation/native';
+import { QueryClientProvider } from '@tanstack/react-query';
+import { type ReactElement, useState } from 'react';
+import { createCache } from '@/services/cache';
+import { useSignIn } from '@/stores/signIn';
+import { appearance } from './appearance';
+import { entryLinks } from './links';
+import { entryScreens } from './routes/entry';
+import { ScreenStack } from './ScreenStack';
+
+const AFTER_ENDING = {
+  expired: { routes: [{ name: 'Welcome' }, { name: 'SignIn' }] },
+  left: { routes: [{ name: 'Welcome' }] },
+};
+
+/** The app for someone who is not signed in. */
+export function EntryNavigator(): ReactElement {
+  const [cache] = useState(() => createCache(null));
+  const ended = useSignIn((signIn) => signIn.ended);
+  return (
+    <QueryClientProvider client={cache}>
+      <NavigationContainer
+        {...appearance}
+        linking={entryLinks}
+        initialState={ended ? AFTER_ENDING[ended] : undefined}
+      >
+        <ScreenStack screens={entryScreens} />
+      </NavigationContainer>
+    </QueryClientProvider>
+  );
+}

@@ -1,0 +1,21 @@
+import type { Screens } from '../types';
+
+export type FamilyRoutes = {
+  Invite: { code: string };
+  Waivers: undefined;
+  Family: undefined;
+  FamilyMember: { playerId: string };
+  StaffPayments: undefined;
+  StaffEntries: { tournamentId: string };
+  StaffPerson: { userId: string };
+};
+
+export const familyScreens: Screens<FamilyRoutes> = {
+  Invite: { title: 'Invitation', path: 'invite/:code' },
+  Waivers: { title: 'Waivers', path: 'waivers' },
+  Family: { title: 'Family', path: 'family' },
+  FamilyMember: { title: 'Player', path: 'family/:playerId' },
+  StaffPayments: { title: 'Desk payments', path: 'staff/payments', staffOnly: true },
+  StaffEntries: { title: 'Entries', path: 'staff/tournaments/:tournamentId/entries', staffOnly: true },
+  StaffPerson: { title: 'Person', path: 'staff/people/:userId', staffOnly: true },
+};

@@ -1,0 +1,19 @@
+import type { ComponentType } from 'react';
+import { AccountScreen } from '@/app/account/AccountScreen';
+import { HomeScreen } from '@/app/home/HomeScreen';
+import type { TabIcon } from '@/components/ui/TabBar';
+import type { ScreenProps, TabName } from '../types';
+
+interface TabEntry {
+  path: string;
+  icon: TabIcon;
+  component?: ComponentType<ScreenProps<'Tabs'>>;
+}
+
+export const tabScreens: Record<TabName, TabEntry> = {
+  Tournaments: { path: 'tournaments', icon: 'trophy' },
+  Schedule: { path: 'schedule', icon: 'calendar' },
+  Home: { path: '', icon: 'home', component: HomeScreen },
+  Teams: { path: 'teams', icon: 'people' },
+  Account: { path: 'account', icon: 'person-circle', component: AccountScreen },
+};

@@ -1,0 +1,3 @@
+export function serverUrl(path = ''): string {
+  return window.location.origin + path;
+}
