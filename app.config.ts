@@ -1,4 +1,6 @@
 import type { ExpoConfig } from 'expo/config';
+import { withPodfileProperties } from 'expo/config-plugins';
+import { firebaseFiles } from './scripts/firebaseFiles';
 
 const ORANGE = '#DD3800';
 
@@ -14,6 +16,8 @@ const config: ExpoConfig = {
   android: {
     package: 'app.tipoff',
     allowBackup: false,
+    // expo-brightness asks for it, but My Pass brightens only the app's own window.
+    blockedPermissions: ['android.permission.WRITE_SETTINGS'],
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',
       monochromeImage: './assets/adaptive-icon.png',
@@ -26,6 +30,14 @@ const config: ExpoConfig = {
     'expo-font',
     ['expo-splash-screen', { image: './assets/splash.png', imageWidth: 180, backgroundColor: ORANGE }],
     'expo-secure-store',
+    [
+      'expo-camera',
+      {
+        cameraPermission: 'Staff use the camera to scan passes at the front desk.',
+        microphonePermission: false,
+        recordAudioAndroid: false,
+      },
+    ],
     '@react-native-community/datetimepicker',
     [
       'expo-image-picker',
@@ -37,4 +49,19 @@ const config: ExpoConfig = {
   ],
 };
 
-export default config;
+function withCrashReports(plain: ExpoConfig, files: { android: string; ios: string }): ExpoConfig {
+  const withFirebase = {
+    ...plain,
+    android: { ...plain.android, googleServicesFile: files.android },
+    ios: { ...plain.ios, googleServicesFile: files.ios },
+    plugins: [...(plain.plugins ?? []), '@react-native-firebase/app', '@react-native-firebase/crashlytics'],
+    extra: { ...plain.extra, crashReports: true },
+  };
+  // Firebase's Swift packages link only as dynamic frameworks.
+  return withPodfileProperties(withFirebase, (podfile) => {
+    podfile.modResults['ios.useFrameworks'] = 'dynamic';
+    return podfile;
+  });
+}
+
+export default firebaseFiles ? withCrashReports(config, firebaseFiles) : config;
