@@ -6,22 +6,20 @@ import { currentToken, endSignIn, setStaffRefused } from '@/stores/signIn';
 import { ApiError, OFFLINE, SIGNED_OUT, TIMED_OUT, UNREADABLE } from './ApiError';
 import { serverUrl } from './serverUrl';
 
-const TIMEOUT_MS = 15_000;
+export const TIMEOUT_MS = 15_000;
 
-interface Options {
-  /** The body of an upload endpoint. */
-  form?: FormData;
-  timeoutMs?: number;
-}
+/** Carries one request to the server and brings back its answer, or fails with an `ApiError`. */
+export type Exchange = (
+  url: string,
+  init: { method: string; headers: Record<string, string>; body?: string },
+) => Promise<{ status: number; text: string }>;
 
-async function exchange(url: string, init: RequestInit, timeoutMs: number): Promise<[Response, string]> {
+const byFetch: Exchange = async (url, init) => {
   const limit = new AbortController();
-  const timer = setTimeout(() => limit.abort(), timeoutMs);
+  const timer = setTimeout(() => limit.abort(), TIMEOUT_MS);
   try {
-    const response = await fetch(serverUrl(url), { ...init, signal: limit.signal });
-    const text = await response.text();
-    setOnline(true);
-    return [response, text];
+    const response = await fetch(url, { ...init, signal: limit.signal });
+    return { status: response.status, text: await response.text() };
   } catch {
     if (limit.signal.aborted) throw new ApiError(0, TIMED_OUT);
     setOnline(false);
@@ -29,7 +27,7 @@ async function exchange(url: string, init: RequestInit, timeoutMs: number): Prom
   } finally {
     clearTimeout(timer);
   }
-}
+};
 
 // A proxy or a Wi-Fi sign-in page may answer in HTML.
 function readJson(text: string, status: number): unknown {
@@ -44,7 +42,7 @@ function readJson(text: string, status: number): unknown {
 export async function api<Name extends EndpointName>(
   name: Name,
   input: Sent<Name>,
-  { form, timeoutMs = TIMEOUT_MS }: Options = {},
+  exchange: Exchange = byFetch,
 ): Promise<Output<Name>> {
   const endpoint: Endpoint = contract[name];
   const { url, body } = requestFor(endpoint, input as object);
@@ -53,12 +51,13 @@ export async function api<Name extends EndpointName>(
   if (token) headers.Authorization = `Bearer ${token}`;
   if (body) headers['Content-Type'] = 'application/json';
 
-  const init = { method: endpoint.method, headers, body: form ?? JSON.stringify(body) };
-  const [{ ok, status }, text] = await exchange(url, init, timeoutMs);
+  const init = { method: endpoint.method, headers, body: JSON.stringify(body) };
+  const { status, text } = await exchange(serverUrl(url), init);
+  setOnline(true);
 
   // A late answer for whoever used this phone before must not touch the next member's screens.
   if (token && token !== currentToken()) throw new ApiError(0, SIGNED_OUT);
-  if (ok) return (status === 204 ? undefined : readJson(text, status)) as Output<Name>;
+  if (status < 300) return (status === 204 ? undefined : readJson(text, status)) as Output<Name>;
   if (status === 401 && token) endSignIn('expired');
   if (status === 403 && endpoint.access === 'staff') setStaffRefused(true);
   throw new ApiError(status, Failure.safeParse(readJson(text, status)).data ?? UNREADABLE);

@@ -3,6 +3,8 @@ import type { Screens } from '../types';
 export type FamilyRoutes = {
   Invite: { code: string };
   Waivers: undefined;
+  /** `playerIds` start ticked. Without them, so does everyone whom the member can sign for. */
+  SignWaiver: { playerIds?: string[] } | undefined;
   Family: undefined;
   FamilyMember: { playerId: string };
   StaffPayments: undefined;
@@ -13,6 +15,7 @@ export type FamilyRoutes = {
 export const familyScreens: Screens<FamilyRoutes> = {
   Invite: { title: 'Invitation', path: 'invite/:code' },
   Waivers: { title: 'Waivers', path: 'waivers' },
+  SignWaiver: { title: 'Waiver', path: 'sign-waiver' },
   Family: { title: 'Family', path: 'family' },
   FamilyMember: { title: 'Player', path: 'family/:playerId' },
   StaffPayments: { title: 'Desk payments', path: 'staff/payments', staffOnly: true },
