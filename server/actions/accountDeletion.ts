@@ -1,0 +1,59 @@
+import type { DeletionPreview } from '../../domain/contract/accounts';
+import type { Named } from '../../domain/contract/fields';
+import { childrenOf, guardianIdsOf } from '../models/guardianships';
+import { deletePersonalRows } from '../models/personLinks';
+import { unclaimedPlayersOnlyOf } from '../models/players';
+import { liveEntriesOfOwner } from '../models/registrations';
+import { retireTeam, teamsOwnedBy } from '../models/teams';
+import { toNamed, updatePerson } from '../models/users';
+import type { Caller, Reading, Transaction } from './context';
+import { withdrawPlayer } from './family';
+import { personChanged } from './notify';
+import { isLastStaff } from './people';
+import { requirePerson } from './persons';
+import { conflict } from './refusal';
+import { recheckSockets } from './signIns';
+
+export async function previewDeletion(view: Reading, caller: Caller): Promise<DeletionPreview> {
+  const { db, today } = view;
+  const obstacles = (await liveEntriesOfOwner(db, { id: caller.id, today })).map(
+    ({ teamName, title }) =>
+      `${teamName} is entered in ${title}. Wait until it ends, or have the entry cancelled.`,
+  );
+  if (await isLastStaff(view, caller))
+    obstacles.push('You are the only staff member. Make someone else staff first.');
+  const childrenKept: Named[] = [];
+  const childrenRemoved: Named[] = [];
+  for (const child of await childrenOf(db, { guardianId: caller.id })) {
+    const kept = child.email !== null || (await guardianIdsOf(db, child.id)).length > 1;
+    (kept ? childrenKept : childrenRemoved).push(toNamed(child));
+  }
+  const teamsRemoved = (await teamsOwnedBy(db, { coachId: caller.id })).map(toNamed);
+  return { obstacles, childrenKept, childrenRemoved, teamsRemoved };
+}
+
+/** Signed waivers and payments stay, pointing at an emptied record. */
+async function erasePerson(tx: Transaction, id: string): Promise<void> {
+  await withdrawPlayer(tx, await requirePerson(tx, id));
+  await deletePersonalRows(tx.db, id);
+  const emptied = { email: null, passwordHash: null, name: null, dob: null, phone: null };
+  await updatePerson(tx.db, id, {
+    ...emptied,
+    player: 0,
+    parent: 0,
+    coach: 0,
+    staff: 0,
+    coachRequested: 0,
+    deleted: 1,
+  });
+}
+
+export async function deleteMe(tx: Transaction, caller: Caller): Promise<void> {
+  const { obstacles, childrenKept, childrenRemoved, teamsRemoved } = await previewDeletion(tx, caller);
+  if (obstacles.length > 0) throw conflict('cannot_delete_yet', obstacles.join(' '));
+  for (const { id } of teamsRemoved) await retireTeam(tx.db, id);
+  for (const { id } of childrenKept) await personChanged(tx, id);
+  const typedIn = await unclaimedPlayersOnlyOf(tx.db, caller.id);
+  for (const { id } of [...typedIn, ...childrenRemoved, caller]) await erasePerson(tx, id);
+  recheckSockets(tx, caller.id);
+}

@@ -1,0 +1,85 @@
+import type { Input, Output } from '../../domain/contract';
+import type { DeskPayment, Payment } from '../../domain/contract/payments';
+import { deskLists, type PaymentRow, staffActionsOn, toPayment } from '../models/payments';
+import { AFTER_EVERY_ID, loadPage, toPage } from '../models/queries';
+import { findPerson, shownName } from '../models/users';
+import type { Caller, Reading, Transaction } from './context';
+import { notify } from './notify';
+import { payableFor } from './payables';
+import { requirePayment } from './payments';
+import { conflict } from './refusal';
+import {
+  cancelItem,
+  changePayment,
+  describePayment,
+  recordStaffAction,
+  settleAsFailed,
+  settleAsPaid,
+} from './settlement';
+
+export async function toDeskPayment({ db }: Reading, row: PaymentRow): Promise<DeskPayment> {
+  return {
+    ...toPayment(row),
+    payerName: shownName((await findPerson(db, { id: row.userId }))?.name ?? null),
+    history: await staffActionsOn(db, { subjectId: row.id }),
+  };
+}
+
+export async function listDeskPayments(
+  view: Reading,
+  _caller: Caller,
+  input: Input<'listDeskPayments'>,
+): Promise<Output<'listDeskPayments'>> {
+  const rows = await deskLists[input.show](view.db, { cursor: input.cursor ?? AFTER_EVERY_ID });
+  return loadPage(toPage(rows), (row) => toDeskPayment(view, row));
+}
+
+export async function confirmPayment(
+  tx: Transaction,
+  caller: Caller,
+  { id }: Input<'confirmPayment'>,
+): Promise<Payment> {
+  const before = await requirePayment(tx, caller, id);
+  const after = await settleAsPaid(tx, payableFor(before.itemType), before);
+  if (after.status !== before.status) await recordStaffAction(tx, caller, id, 'confirmed');
+  return toPayment(after);
+}
+
+function tellPayer(tx: Transaction, payment: PaymentRow, title: string, reason: string): Promise<void> {
+  return notify(tx, [payment.userId], {
+    type: 'payment_changed',
+    title,
+    body: `${describePayment(payment)}: ${reason}`,
+    linkId: payment.id,
+  });
+}
+
+export async function voidPayment(
+  tx: Transaction,
+  caller: Caller,
+  { id, reason }: Input<'voidPayment'>,
+): Promise<Payment> {
+  const payment = await requirePayment(tx, caller, id);
+  if (payment.status === 'failed') return toPayment(payment);
+  if (payment.status !== 'pending')
+    throw conflict('already_paid', 'This money has been recorded, so it can only be refunded.');
+  await recordStaffAction(tx, caller, id, 'voided', reason);
+  await tellPayer(tx, payment, 'Staff voided your payment', reason);
+  return toPayment(await settleAsFailed(tx, payableFor(payment.itemType), payment));
+}
+
+export async function refundPayment(
+  tx: Transaction,
+  caller: Caller,
+  { id, reason }: Input<'refundPayment'>,
+): Promise<Payment> {
+  const payment = await requirePayment(tx, caller, id);
+  if (payment.status === 'refunded') return toPayment(payment);
+  if (payment.status !== 'paid') throw conflict('not_paid', 'No money has been recorded for this payment.');
+  const refunded = await changePayment(tx, id, { status: 'refunded', refundDue: 0 });
+  // One that was owed back paid for nothing that still stands.
+  if (!payment.refundDue) await cancelItem(tx, payableFor(payment.itemType), payment.itemId, reason);
+  await recordStaffAction(tx, caller, id, 'refunded', reason);
+  await tellPayer(tx, payment, 'Your payment was refunded', reason);
+  return toPayment(refunded);
+}

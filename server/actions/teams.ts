@@ -1,0 +1,103 @@
+import type { Input, Output } from '../../domain/contract';
+import type { Roster, Team } from '../../domain/contract/teams';
+import { teamRoster } from '../models/players';
+import { AFTER_EVERY_ID, loadPage, newId, toPage } from '../models/queries';
+import { liveEntriesOfTeam, standingEntryId } from '../models/registrations';
+import {
+  findTeam,
+  insertTeam,
+  pageOfTeams,
+  playerIdsOfTeam,
+  retireTeam,
+  saveTeamName,
+  type TeamRow,
+} from '../models/teams';
+import type { Caller, Reading, Transaction } from './context';
+import { ownerFacts } from './entryChecks';
+import { personChanged } from './notify';
+import { toRosterPlayer } from './playerViews';
+import { conflict, notFound } from './refusal';
+import { requireDivision } from './tournamentViews';
+
+export async function requireOwnTeam({ db }: Reading, caller: Caller, id: string): Promise<TeamRow> {
+  const team = await findTeam(db, { id });
+  if (team?.coachId !== caller.id) throw notFound('team');
+  return team;
+}
+
+async function toTeam({ db }: Reading, row: TeamRow): Promise<Team> {
+  return {
+    ...row,
+    playerIds: (await playerIdsOfTeam(db, { teamId: row.id })).map(({ playerId }) => playerId),
+  };
+}
+
+export async function listTeams(
+  view: Reading,
+  caller: Caller,
+  { cursor = AFTER_EVERY_ID }: Input<'listTeams'>,
+): Promise<Output<'listTeams'>> {
+  const page = toPage(await pageOfTeams(view.db, { coachId: caller.id, cursor }));
+  return loadPage(page, (row) => toTeam(view, row));
+}
+
+export async function getTeam(view: Reading, caller: Caller, { id }: Input<'getTeam'>): Promise<Team> {
+  return toTeam(view, await requireOwnTeam(view, caller, id));
+}
+
+export async function createTeam(
+  tx: Transaction,
+  caller: Caller,
+  { name }: Input<'createTeam'>,
+): Promise<Team> {
+  const team = { id: newId(), name, coachId: caller.id, createdAt: tx.now };
+  await insertTeam(tx.db, team);
+  tx.changed([caller.id], 'teams');
+  return { ...team, playerIds: [] };
+}
+
+export async function renameTeam(
+  tx: Transaction,
+  caller: Caller,
+  { id, name }: Input<'renameTeam'>,
+): Promise<Team> {
+  const team = await requireOwnTeam(tx, caller, id);
+  await saveTeamName(tx.db, id, name);
+  tx.changed([caller.id], 'teams', 'registrations');
+  tx.changed('everyone', 'schedule');
+  return toTeam(tx, { ...team, name });
+}
+
+export async function deleteTeam(
+  tx: Transaction,
+  caller: Caller,
+  { id }: Input<'deleteTeam'>,
+): Promise<void> {
+  const { playerIds } = await getTeam(tx, caller, { id });
+  const [entry] = await liveEntriesOfTeam(tx.db, { id, today: tx.today });
+  if (entry)
+    throw conflict(
+      'has_entries',
+      `${entry.teamName} is entered in ${entry.title}, so it can't be deleted yet.`,
+    );
+  await retireTeam(tx.db, id);
+  for (const playerId of playerIds) await personChanged(tx, playerId);
+  tx.changed([caller.id], 'teams');
+}
+
+export async function getRoster(
+  view: Reading,
+  caller: Caller,
+  { id: teamId, divisionId = '' }: Input<'getRoster'>,
+): Promise<Roster> {
+  await requireOwnTeam(view, caller, teamId);
+  const division = divisionId ? await requireDivision(view, caller, divisionId) : undefined;
+  const rows = await teamRoster(view.db, { viewerId: caller.id, teamId, divisionId });
+  const { owner, waiverPublished } = await ownerFacts(view, caller.id);
+  return {
+    players: rows.map((row) => toRosterPlayer(row, caller, view.today, division)),
+    waiverPublished,
+    ownerWaiverSigned: owner.waiverSigned,
+    registrationId: (await standingEntryId(view.db, { teamId, divisionId }))?.id ?? null,
+  };
+}

@@ -1,0 +1,65 @@
+import type { Generated, Kysely } from 'kysely';
+import type { Notification } from '../../domain/contract/notifications';
+import type { Payment, StaffAction } from '../../domain/contract/payments';
+import type { Registration } from '../../domain/contract/registrations';
+import type { Division, Tournament } from '../../domain/contract/tournaments';
+import type { Waiver, WaiverVersion } from '../../domain/contract/waivers';
+import type { AlertType } from '../../domain/rules/alerts';
+import type { Day } from '../../domain/rules/calendar';
+import type { Role } from '../../domain/rules/roles';
+
+export type Bit = 0 | 1;
+/** A bit that starts at 0. */
+export type Flag = Generated<Bit>;
+
+interface UsersTable extends Record<Role, Flag> {
+  id: string;
+  /** Set exactly when the person has a login. */
+  email: string | null;
+  passwordHash: string | null;
+  name: string | null;
+  nameKey: string | null;
+  dob: Day | null;
+  phone: string | null;
+  coachRequested: Flag;
+  createdById: string | null;
+  createdAt: number;
+  /** The row stays, emptied, for the waivers and payments that name it. */
+  deleted: Flag;
+}
+
+interface RegistrationsTable extends Pick<
+  Registration,
+  'id' | 'teamId' | 'divisionId' | 'status' | 'cancelReason' | 'feeCents' | 'paymentId' | 'expiresAt'
+> {
+  ownerId: string;
+  /** Kept apart from the reason, which staff type freely. */
+  expired: Flag;
+  createdAt: number;
+}
+
+export interface Tables {
+  facilitySettings: { name: string; value: string };
+  users: UsersTable;
+  nameTerms: { term: string; userId: string };
+  earlierDobs: { id: string; userId: string; dob: Day };
+  guardianships: { childId: string; guardianId: string };
+  signIns: { tokenHash: string; userId: string; lastUsedAt: number };
+  resetCodes: { userId: string; codeHash: string; expiresAt: number };
+  invites: { codeHash: string; playerId: string; createdById: string; expiresAt: number; used: Flag };
+  waiverVersions: WaiverVersion & { publishedAt: number };
+  waivers: Waiver;
+  tournaments: Omit<Tournament, 'status' | 'divisions'> & { published: Bit };
+  divisions: Division & { position: number };
+  teams: { id: string; name: string; coachId: string; createdAt: number; deleted: Flag };
+  teamPlayers: { teamId: string; playerId: string };
+  teamsLeft: { teamId: string; playerId: string };
+  registrations: RegistrationsTable;
+  entryPlayers: { registrationId: string; playerId: string; divisionId: string; waiverId: string };
+  payments: Omit<Payment, 'refundDue'> & { refundDue: Bit };
+  staffActions: StaffAction & { id: string; subjectId: string; staffId: string };
+  notifications: Omit<Notification, 'read'> & { read: Flag };
+  alertPrefs: { userId: string; alertType: AlertType; enabled: Bit };
+}
+
+export type Db = Kysely<Tables>;

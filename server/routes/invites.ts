@@ -1,0 +1,14 @@
+import type { inviteEndpoints } from '../../domain/contract/invites';
+import { acceptInvite, createInvite, previewInvite } from '../actions/invites';
+import { limitGuesses } from './guesses';
+import { type Handlers, publicOrigin, reads, writes } from './handlers';
+import { transact } from '../actions/context';
+
+export const inviteRoutes: Handlers<typeof inviteEndpoints> = {
+  async createInvite(call, { id }) {
+    const code = await transact(call.services, (tx) => createInvite(tx, call.caller, id));
+    return { code, url: `${publicOrigin(call)}/app/invite/${code}` };
+  },
+  previewInvite: (call, input) => limitGuesses(call, call.caller.id, () => reads(previewInvite)(call, input)),
+  acceptInvite: (call, input) => limitGuesses(call, call.caller.id, () => writes(acceptInvite)(call, input)),
+};
