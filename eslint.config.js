@@ -55,6 +55,14 @@ module.exports = defineConfig([
     },
   },
   {
+    // A half-built query's type is Kysely's to infer.
+    files: ['server/models/**'],
+    rules: {
+      '@typescript-eslint/explicit-function-return-type': 'off',
+      '@typescript-eslint/explicit-module-boundary-types': 'error',
+    },
+  },
+  {
     files: ['domain/**/*.ts'],
     ignores: TESTS,
     rules: {

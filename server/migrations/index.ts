@@ -1,4 +1,4 @@
-import { type Migration, Migrator } from 'kysely';
+import { type Migration, Migrator, sql } from 'kysely';
 import { isPostgres } from '../models/queries';
 import type { Db } from '../models/tables';
 import * as core from './001-core';
@@ -17,6 +17,14 @@ async function runMigrations(db: Db): Promise<void> {
 }
 
 /** All or nothing. Kysely opens a transaction for this by itself only on PostgreSQL. */
-export function migrate(db: Db): Promise<void> {
-  return isPostgres(db) ? runMigrations(db) : db.transaction().execute(runMigrations);
+export async function migrate(db: Db): Promise<void> {
+  if (isPostgres(db)) return runMigrations(db);
+  await sql`begin`.execute(db);
+  try {
+    await runMigrations(db);
+  } catch (error) {
+    await sql`rollback`.execute(db);
+    throw error;
+  }
+  await sql`commit`.execute(db);
 }
