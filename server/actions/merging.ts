@@ -3,6 +3,7 @@ import { guardiansOf } from '../models/guardianships';
 import { foldPersonInto } from '../models/personLinks';
 import type { PlayerRow } from '../models/players';
 import { liveEntriesOfPlayer } from '../models/registrations';
+import { deleteMembership, teamsOfPlayer } from '../models/teams';
 import { addEarlierDob, findLogin, shownName, updatePerson } from '../models/users';
 import type { Caller, Transaction } from './context';
 import { familyOf, notify } from './notify';
@@ -62,6 +63,10 @@ export async function mergePlayers(
     coachRequested,
   });
   if (gone.dob && gone.dob !== kept.dob) await addEarlierDob(tx.db, kept.id, gone.dob);
+  // Accepting a team's invitation allows that team again.
+  for (const { id: teamId } of await teamsOfPlayer(tx.db, { playerId: kept.id, today: tx.today })) {
+    await deleteMembership(tx.db, 'teamsLeft', { teamId, playerId: kept.id });
+  }
   recheckSockets(tx, gone.id);
 
   const guardians = await guardiansOf(tx.db, { childId: kept.id });

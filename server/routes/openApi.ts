@@ -22,7 +22,7 @@ function toOperation(operationId: string, endpoint: Endpoint): ZodOpenApiOperati
     summary: endpoint.summary,
     description: `Access: ${endpoint.access}`,
     security: endpoint.access === 'public' ? [] : [{ token: [] }],
-    requestParams: { path, query: sendsJson(endpoint) ? undefined : rest },
+    requestParams: sendsJson(endpoint) ? { path } : { path, query: rest },
     requestBody: body && { content: body },
     responses: {
       ...(endpoint.output === Nothing
