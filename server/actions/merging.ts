@@ -6,7 +6,7 @@ import { liveEntriesOfPlayer } from '../models/registrations';
 import { deleteMembership, teamsOfPlayer } from '../models/teams';
 import { addEarlierDob, findLogin, shownName, updatePerson } from '../models/users';
 import type { Caller, Transaction } from './context';
-import { familyOf, notify } from './notify';
+import { familyOf, notify, personChanged } from './notify';
 import { requirePerson } from './persons';
 import { brokenRule, conflict } from './refusal';
 import { recheckSockets } from './signIns';
@@ -50,6 +50,7 @@ export async function mergePlayers(
   await checkEntriesAllow(tx, gone, kept);
 
   const login = await findLogin(tx.db, { email: (await requirePerson(tx, gone.id)).email ?? '' });
+  await personChanged(tx, gone.id);
   await foldPersonInto(tx.db, gone.id, kept.id);
   const { email, passwordHash, phone, parent, coach, staff, coachRequested } = login ?? {};
   await updatePerson(tx.db, kept.id, {

@@ -2,7 +2,7 @@ import type { Input, Output } from '../../domain/contract';
 import type { Roster, Team } from '../../domain/contract/teams';
 import { teamRoster } from '../models/players';
 import { AFTER_EVERY_ID, loadPage, newId, toPage } from '../models/queries';
-import { liveEntriesOfTeam, standingEntryId } from '../models/registrations';
+import { entriesOfTeam, liveEntriesOfTeam, standingEntryId } from '../models/registrations';
 import {
   findTeam,
   insertTeam,
@@ -64,7 +64,8 @@ export async function renameTeam(
   const team = await requireOwnTeam(tx, caller, id);
   await saveTeamName(tx.db, id, name);
   tx.changed([caller.id], 'teams', 'registrations');
-  tx.changed('everyone', 'schedule');
+  const hasEntered = (await entriesOfTeam(tx.db, { id, cursor: AFTER_EVERY_ID })).length > 0;
+  if (hasEntered) tx.changed('everyone', 'schedule');
   return toTeam(tx, { ...team, name });
 }
 
