@@ -13,6 +13,7 @@ export type Topic =
   | 'payments'
   | 'notifications'
   | 'schedule'
+  | 'slots'
   | 'bookings'
   | 'courtRequests'
   | 'reels'

@@ -1,5 +1,6 @@
 import { MINUTE } from './facilityTime';
 import { nameWords } from './text';
+import { TIME_HAS_PASSED } from './timeSpan';
 
 const NOTICE_MINUTES = 30;
 
@@ -10,7 +11,7 @@ const NO_COURT = new Set(['', 'any', 'either', 'none', 'preference']);
 
 /** What is wrong with the start of a request made at `now`, if anything. */
 export function startProblem(startAt: number, now: number): string | null {
-  if (startAt < now) return 'That time has passed. Choose a later one.';
+  if (startAt < now) return TIME_HAS_PASSED;
   if (startAt - now < NOTICE_MINUTES * MINUTE) return `Start at least ${NOTICE_MINUTES} minutes from now.`;
   return null;
 }

@@ -8,6 +8,7 @@ export interface Span {
 }
 
 export const LONGEST_SPAN = DAY;
+export const TIME_HAS_PASSED = 'That time has passed. Choose a later one.';
 
 /** The span between two times (`HH:mm`) on a facility day. Midnight as the end closes that day. */
 export function spanOnDay(day: Day, from: string, to: string): Span {

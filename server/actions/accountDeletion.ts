@@ -6,6 +6,7 @@ import { unclaimedPlayersOnlyOf } from '../models/players';
 import { liveEntriesOfOwner } from '../models/registrations';
 import { retireTeam, teamsOwnedBy } from '../models/teams';
 import { toNamed, updatePerson } from '../models/users';
+import { eraseBookingsOf } from './bookings';
 import type { Caller, Reading, Transaction } from './context';
 import { withdrawPlayer } from './family';
 import { personChanged } from './notify';
@@ -35,6 +36,7 @@ export async function previewDeletion(view: Reading, caller: Caller): Promise<De
 /** Signed waivers and payments stay, pointing at an emptied record. */
 async function erasePerson(tx: Transaction, id: string): Promise<void> {
   await withdrawPlayer(tx, await requirePerson(tx, id));
+  await eraseBookingsOf(tx, id);
   await deletePersonalRows(tx.db, id);
   const emptied = { email: null, passwordHash: null, name: null, dob: null, phone: null };
   await updatePerson(tx.db, id, {
@@ -55,5 +57,6 @@ export async function deleteMe(tx: Transaction, caller: Caller): Promise<void> {
   for (const { id } of childrenKept) await personChanged(tx, id);
   const typedIn = await unclaimedPlayersOnlyOf(tx.db, caller.id);
   for (const { id } of [...typedIn, ...childrenRemoved, caller]) await erasePerson(tx, id);
+  tx.changed('staff', 'courtRequests', 'inquiries');
   recheckSockets(tx, caller.id);
 }

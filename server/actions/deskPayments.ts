@@ -5,7 +5,7 @@ import { AFTER_EVERY_ID, loadPage, toPage } from '../models/queries';
 import { findPerson, shownName } from '../models/users';
 import type { Caller, Reading, Transaction } from './context';
 import { notify } from './notify';
-import { payableFor } from './payables';
+import { PAYABLES } from './payables';
 import { requirePayment } from './payments';
 import { conflict } from './refusal';
 import {
@@ -40,7 +40,7 @@ export async function confirmPayment(
   { id }: Input<'confirmPayment'>,
 ): Promise<Payment> {
   const before = await requirePayment(tx, caller, id);
-  const after = await settleAsPaid(tx, payableFor(before.itemType), before);
+  const after = await settleAsPaid(tx, PAYABLES[before.itemType], before);
   if (after.status !== before.status) await recordStaffAction(tx, caller, id, 'confirmed');
   return toPayment(after);
 }
@@ -65,7 +65,7 @@ export async function voidPayment(
     throw conflict('already_paid', 'This money has been recorded, so it can only be refunded.');
   await recordStaffAction(tx, caller, id, 'voided', reason);
   await tellPayer(tx, payment, 'Staff voided your payment', reason);
-  return toPayment(await settleAsFailed(tx, payableFor(payment.itemType), payment));
+  return toPayment(await settleAsFailed(tx, PAYABLES[payment.itemType], payment));
 }
 
 export async function refundPayment(
@@ -78,7 +78,7 @@ export async function refundPayment(
   if (payment.status !== 'paid') throw conflict('not_paid', 'No money has been recorded for this payment.');
   const refunded = await changePayment(tx, id, { status: 'refunded', refundDue: 0 });
   // One that was owed back paid for nothing that still stands.
-  if (!payment.refundDue) await cancelItem(tx, payableFor(payment.itemType), payment.itemId, reason);
+  if (!payment.refundDue) await cancelItem(tx, PAYABLES[payment.itemType], payment.itemId, reason);
   await recordStaffAction(tx, caller, id, 'refunded', reason);
   await tellPayer(tx, payment, 'Your payment was refunded', reason);
   return toPayment(refunded);

@@ -12,7 +12,7 @@ import {
 import { AFTER_EVERY_ID, loadPage, newId, toPage } from '../models/queries';
 import { type Caller, type Reading, type Services, transact, type Transaction } from './context';
 import { isUnpaid } from './payable';
-import { payableFor } from './payables';
+import { PAYABLES } from './payables';
 import { brokenRule, conflict, notFound } from './refusal';
 import { changePayment, settleAsFailed, settleAsPaid } from './settlement';
 
@@ -21,7 +21,7 @@ async function beginPayment(
   caller: Caller,
   { itemType, itemId, method }: Input<'pay'>,
 ): Promise<{ payment: PaymentRow; isNew: boolean }> {
-  const payable = payableFor(itemType);
+  const payable = PAYABLES[itemType];
   const item = await payable.find(tx, itemId);
   if (item?.ownerId !== caller.id) throw notFound('item');
   const attempts = await paymentsForItem(tx.db, { itemId });
@@ -76,7 +76,7 @@ export async function pay(services: Services, caller: Caller, input: Input<'pay'
     const charged = await changePayment(tx, payment.id, { providerRef });
     if (outcome === 'pending') return toPayment(charged);
     return toPayment(
-      await (outcome === 'paid' ? settleAsPaid : settleAsFailed)(tx, payableFor(input.itemType), charged),
+      await (outcome === 'paid' ? settleAsPaid : settleAsFailed)(tx, PAYABLES[input.itemType], charged),
     );
   });
 }
@@ -87,7 +87,7 @@ export async function listPayments(
   { cursor = AFTER_EVERY_ID }: Input<'listPayments'>,
 ): Promise<Output<'listPayments'>> {
   return loadPage(toPage(await paymentsOf(view.db, { userId: caller.id, cursor })), async (row) => {
-    const item = row.status === 'failed' ? await payableFor(row.itemType).find(view, row.itemId) : undefined;
+    const item = row.status === 'failed' ? await PAYABLES[row.itemType].find(view, row.itemId) : undefined;
     return { ...toPayment(row), canRetry: item?.state === 'failed' && item.paymentId === row.id };
   });
 }

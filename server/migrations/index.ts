@@ -2,10 +2,14 @@ import { type Migration, Migrator, sql } from 'kysely';
 import { isPostgres } from '../models/queries';
 import type { Db } from '../models/tables';
 import * as core from './001-core';
+import * as bookings from './003-bookings';
+import * as inquiries from './004-inquiries';
 
 /** A released migration never changes. */
 const MIGRATIONS: Record<string, Migration> = {
   '001-core': core,
+  '003-bookings': bookings,
+  '004-inquiries': inquiries,
 };
 
 async function runMigrations(db: Db): Promise<void> {

@@ -16,6 +16,10 @@ const paymentPage = (db: Db, { cursor }: { cursor: string }) =>
 
 export const findPayment = preparedOne((db, { id }: { id: string }) => payments(db).where('id', '=', id));
 
+export async function paymentsWithIds(db: Db, ids: string[]): Promise<PaymentRow[]> {
+  return ids.length === 0 ? [] : payments(db).where('id', 'in', ids).execute();
+}
+
 export const paymentsForItem = prepared((db, { itemId }: { itemId: string }) =>
   payments(db).where('itemId', '=', itemId).orderBy('id'),
 );

@@ -30,6 +30,11 @@ const PERSON_LINKS: Link[] = [
   { table: 'entryPlayers', column: 'playerId', uniqueWith: 'registrationId', erased: 'keep' },
   { table: 'payments', column: 'userId', erased: 'keep' },
   { table: 'staffActions', column: 'staffId', erased: 'keep' },
+  { table: 'bookings', column: 'userId', erased: 'keep' },
+  { table: 'bookings', column: 'forUserId', erased: 'keep' },
+  { table: 'courtRequests', column: 'userId', erased: 'delete' },
+  { table: 'inquiries', column: 'fromUserId', erased: 'delete' },
+  { table: 'inquiryMessages', column: 'authorId', erased: 'keep' },
   { table: 'notifications', column: 'userId', erased: 'delete' },
   { table: 'alertPrefs', column: 'userId', uniqueWith: 'alertType', erased: 'delete' },
 ];

@@ -1,7 +1,11 @@
 import type { Generated, Kysely } from 'kysely';
+import type { Booking } from '../../domain/contract/bookings';
+import type { CourtRequest } from '../../domain/contract/courtRequests';
+import type { Inquiry, InquiryMessage } from '../../domain/contract/inquiries';
 import type { Notification } from '../../domain/contract/notifications';
 import type { Payment, StaffAction } from '../../domain/contract/payments';
 import type { Registration } from '../../domain/contract/registrations';
+import type { Slot } from '../../domain/contract/slots';
 import type { Division, Tournament } from '../../domain/contract/tournaments';
 import type { Waiver, WaiverVersion } from '../../domain/contract/waivers';
 import type { AlertType } from '../../domain/rules/alerts';
@@ -38,6 +42,19 @@ interface RegistrationsTable extends Pick<
   createdAt: number;
 }
 
+interface BookingsTable extends Omit<Booking, 'userName' | 'forName' | 'payment'> {
+  paymentId: string | null;
+  /** Set while it is expired: the status that a late payment brings back. */
+  expiredFrom: Booking['status'] | null;
+}
+
+interface InquiriesTable extends Omit<Inquiry, 'fromName' | 'messages'> {
+  staffReplies: number;
+  /** From `queuePlace`, stored so that one index gives the queue in order. */
+  queueGroup: number;
+  queueOrder: number;
+}
+
 export interface Tables {
   facilitySettings: { name: string; value: string };
   users: UsersTable;
@@ -58,6 +75,11 @@ export interface Tables {
   entryPlayers: { registrationId: string; playerId: string; divisionId: string; waiverId: string };
   payments: Omit<Payment, 'refundDue'> & { refundDue: Bit };
   staffActions: StaffAction & { id: string; subjectId: string; staffId: string };
+  slots: Omit<Slot, 'taken'>;
+  bookings: BookingsTable;
+  courtRequests: Omit<CourtRequest, 'userName' | 'date'>;
+  inquiries: InquiriesTable;
+  inquiryMessages: Omit<InquiryMessage, 'authorName'> & { id: string; inquiryId: string };
   notifications: Omit<Notification, 'read'> & { read: Flag };
   alertPrefs: { userId: string; alertType: AlertType; enabled: Bit };
 }
