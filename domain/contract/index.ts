@@ -1,14 +1,18 @@
 import type { z } from 'zod';
 import { accountEndpoints } from './accounts';
+import { alertPrefEndpoints } from './alertPrefs';
 import { announcementEndpoints } from './announcements';
 import { bookingEndpoints } from './bookings';
+import { checkInEndpoints } from './checkIns';
 import { courtRequestEndpoints } from './courtRequests';
 import { facilityEndpoints } from './facility';
 import { gameEndpoints } from './games';
+import { healthCheckEndpoints } from './healthChecks';
 import { inquiryEndpoints } from './inquiries';
 import { inviteEndpoints } from './invites';
 import { mediaEndpoints } from './media';
 import { notificationEndpoints } from './notifications';
+import { passEndpoints } from './passes';
 import { paymentEndpoints } from './payments';
 import { peopleEndpoints } from './people';
 import { playerEndpoints } from './players';
@@ -23,15 +27,19 @@ import { waiverEndpoints } from './waivers';
 /** Every endpoint, by name. */
 export const contract = {
   ...accountEndpoints,
+  ...alertPrefEndpoints,
   ...announcementEndpoints,
   ...bookingEndpoints,
+  ...checkInEndpoints,
   ...courtRequestEndpoints,
   ...facilityEndpoints,
   ...gameEndpoints,
+  ...healthCheckEndpoints,
   ...inquiryEndpoints,
   ...inviteEndpoints,
   ...mediaEndpoints,
   ...notificationEndpoints,
+  ...passEndpoints,
   ...paymentEndpoints,
   ...peopleEndpoints,
   ...playerEndpoints,

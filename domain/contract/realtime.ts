@@ -18,6 +18,7 @@ export type Topic =
   | 'courtRequests'
   | 'reels'
   | 'passes'
+  | 'passList'
   | 'checkIns'
   | 'inquiries'
   | 'alertPrefs'

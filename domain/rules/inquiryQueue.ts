@@ -31,7 +31,7 @@ export function queuePlace({ state, lastInboundAt, lastStaffReplyAt }: Thread): 
 }
 
 /** "20m", "5h", "3d", rounded down. */
-function formatWait(wait: number): string {
+export function formatWait(wait: number): string {
   if (wait >= DAY) return `${Math.floor(wait / DAY)}d`;
   if (wait >= HOUR) return `${Math.floor(wait / HOUR)}h`;
   return `${Math.max(0, Math.floor(wait / MINUTE))}m`;

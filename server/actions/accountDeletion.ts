@@ -10,6 +10,7 @@ import { eraseBookingsOf } from './bookings';
 import type { Caller, Reading, Transaction } from './context';
 import { withdrawPlayer } from './family';
 import { personChanged } from './notify';
+import { endPass } from './passIssue';
 import { isLastStaff } from './people';
 import { requirePerson } from './persons';
 import { conflict } from './refusal';
@@ -37,6 +38,7 @@ export async function previewDeletion(view: Reading, caller: Caller): Promise<De
 async function erasePerson(tx: Transaction, id: string): Promise<void> {
   await withdrawPlayer(tx, await requirePerson(tx, id));
   await eraseBookingsOf(tx, id);
+  await endPass(tx, id);
   await deletePersonalRows(tx.db, id);
   const emptied = { email: null, passwordHash: null, name: null, dob: null, phone: null };
   await updatePerson(tx.db, id, {

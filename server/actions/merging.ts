@@ -7,6 +7,7 @@ import { deleteMembership, teamsOfPlayer } from '../models/teams';
 import { addEarlierDob, findLogin, shownName, updatePerson } from '../models/users';
 import type { Caller, Transaction } from './context';
 import { familyOf, notify, personChanged } from './notify';
+import { endPass } from './passIssue';
 import { requirePerson } from './persons';
 import { brokenRule, conflict } from './refusal';
 import { recheckSockets } from './signIns';
@@ -51,6 +52,7 @@ export async function mergePlayers(
 
   const login = await findLogin(tx.db, { email: (await requirePerson(tx, gone.id)).email ?? '' });
   await personChanged(tx, gone.id);
+  await endPass(tx, gone.id);
   await foldPersonInto(tx.db, gone.id, kept.id);
   const { email, passwordHash, phone, parent, coach, staff, coachRequested } = login ?? {};
   await updatePerson(tx.db, kept.id, {

@@ -6,6 +6,7 @@ import { childrenOf } from '../models/guardianships';
 import { newId } from '../models/queries';
 import { findPerson, insertPerson, type NewPerson, type Person, rolesOf } from '../models/users';
 import type { Reading, Transaction } from './context';
+import { issuePass } from './passIssue';
 import { brokenRule, notFound } from './refusal';
 
 export function toUser(person: Person, childIds: string[]): User {
@@ -50,6 +51,7 @@ export async function createPerson(
   fields: Omit<NewPerson, 'id' | 'createdAt'>,
 ): Promise<Person> {
   const person = await insertPerson(tx.db, { ...fields, id: newId(), createdAt: tx.now });
+  await issuePass(tx, person.id);
   tx.changed('staff', 'people');
   return person;
 }

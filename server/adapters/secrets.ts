@@ -1,5 +1,6 @@
 import bcrypt from 'bcrypt';
 import { hash, randomBytes, randomInt } from 'node:crypto';
+import { PASS_HASH_LENGTH, PASS_TOKEN_LENGTH } from '../../domain/rules/checkIn';
 
 const BCRYPT_COST = 11;
 // Nothing that reads as something else when a code is spoken or copied by hand.
@@ -7,6 +8,14 @@ const CODE_LETTERS = 'ABCDEFGHJKMNPQRSTUVWXYZ23456789';
 
 export function newToken(): string {
   return randomBytes(32).toString('base64url');
+}
+
+export function newPassToken(): string {
+  return newToken().slice(0, PASS_TOKEN_LENGTH);
+}
+
+export function hashPass(token: string): string {
+  return hash('sha256', token).slice(0, PASS_HASH_LENGTH);
 }
 
 export function newCode(length: number): string {

@@ -4,12 +4,14 @@ import type { Db } from '../models/tables';
 import * as core from './001-core';
 import * as bookings from './003-bookings';
 import * as inquiries from './004-inquiries';
+import * as desk from './005-desk';
 
 /** A released migration never changes. */
 const MIGRATIONS: Record<string, Migration> = {
   '001-core': core,
   '003-bookings': bookings,
   '004-inquiries': inquiries,
+  '005-desk': desk,
 };
 
 async function runMigrations(db: Db): Promise<void> {

@@ -36,6 +36,7 @@ const PERSON_LINKS: Link[] = [
   { table: 'inquiries', column: 'fromUserId', erased: 'delete' },
   { table: 'inquiryMessages', column: 'authorId', erased: 'keep' },
   { table: 'notifications', column: 'userId', erased: 'delete' },
+  { table: 'passes', column: 'userId', erased: 'keep' },
   { table: 'alertPrefs', column: 'userId', uniqueWith: 'alertType', erased: 'delete' },
 ];
 

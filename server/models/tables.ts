@@ -11,6 +11,7 @@ import type { Waiver, WaiverVersion } from '../../domain/contract/waivers';
 import type { AlertType } from '../../domain/rules/alerts';
 import type { Day } from '../../domain/rules/calendar';
 import type { Role } from '../../domain/rules/roles';
+import type { DeskTables } from './deskTables';
 
 export type Bit = 0 | 1;
 /** A bit that starts at 0. */
@@ -55,7 +56,7 @@ interface InquiriesTable extends Omit<Inquiry, 'fromName' | 'messages'> {
   queueOrder: number;
 }
 
-export interface Tables {
+export interface Tables extends DeskTables {
   facilitySettings: { name: string; value: string };
   users: UsersTable;
   nameTerms: { term: string; userId: string };

@@ -3,12 +3,14 @@ import { type Services, transact } from '../actions/context';
 import { expireOverdue } from '../actions/expiry';
 import { resurfaceQuietLeads } from '../actions/inquiries';
 import { forgetLapsedSignIns } from '../actions/signIns';
+import { runHealthChecks } from './healthChecks';
 
 /** Each is a plain function of the clock: running it again, or late, does no harm. */
 const JOBS: Record<string, (services: Services) => Promise<void>> = {
   expiry: (services) => transact(services, expireOverdue),
   quietLeads: (services) => transact(services, resurfaceQuietLeads),
   signIns: (services) => transact(services, forgetLapsedSignIns),
+  health: runHealthChecks,
 };
 
 /** One job's failure does not stop the others. */
