@@ -6,6 +6,7 @@ import { createCache, refreshTopics, savedCacheOptions } from '@/services/cache'
 import { openSocket } from '@/services/socket';
 import { onReconnect } from '@/stores/connection';
 import { type Session, setStaffRefused, useSignIn } from '@/stores/signIn';
+import { DeskUpkeep } from './pass/DeskUpkeep';
 
 /** One sign-in's cache, kept fresh by the socket. Its children draw once the saved reads are back. */
 export function AccountCache({ session, children }: { session: Session; children: ReactNode }): ReactElement {
@@ -36,6 +37,7 @@ export function AccountCache({ session, children }: { session: Session; children
   return (
     <PersistQueryClientProvider client={cache} persistOptions={saving} onSuccess={show} onError={show}>
       {restored && children}
+      {restored && <DeskUpkeep />}
     </PersistQueryClientProvider>
   );
 }

@@ -1,13 +1,8 @@
-import { useEffect, useState } from 'react';
 import type { Day } from '@/domain/rules/calendar';
-import { facilityDay, MINUTE } from '@/domain/rules/facilityTime';
+import { facilityDay } from '@/domain/rules/facilityTime';
+import { useNow } from './useNow';
 
 /** Today at the facility, wherever the phone is. */
 export function useToday(): Day {
-  const [today, setToday] = useState(() => facilityDay(Date.now()));
-  useEffect(() => {
-    const timer = setInterval(() => setToday(facilityDay(Date.now())), MINUTE);
-    return () => clearInterval(timer);
-  }, []);
-  return today;
+  return facilityDay(useNow());
 }

@@ -14,20 +14,22 @@ export type Exchange = (
   init: { method: string; headers: Record<string, string>; body?: string },
 ) => Promise<{ status: number; text: string }>;
 
-const byFetch: Exchange = async (url, init) => {
-  const limit = new AbortController();
-  const timer = setTimeout(() => limit.abort(), TIMEOUT_MS);
-  try {
-    const response = await fetch(url, { ...init, signal: limit.signal });
-    return { status: response.status, text: await response.text() };
-  } catch {
-    if (limit.signal.aborted) throw new ApiError(0, TIMED_OUT);
-    setOnline(false);
-    throw new ApiError(0, OFFLINE);
-  } finally {
-    clearTimeout(timer);
-  }
-};
+export const fetchWithin =
+  (timeoutMs: number): Exchange =>
+  async (url, init) => {
+    const limit = new AbortController();
+    const timer = setTimeout(() => limit.abort(), timeoutMs);
+    try {
+      const response = await fetch(url, { ...init, signal: limit.signal });
+      return { status: response.status, text: await response.text() };
+    } catch {
+      if (limit.signal.aborted) throw new ApiError(0, TIMED_OUT);
+      setOnline(false);
+      throw new ApiError(0, OFFLINE);
+    } finally {
+      clearTimeout(timer);
+    }
+  };
 
 // A proxy or a Wi-Fi sign-in page may answer in HTML.
 function readJson(text: string, status: number): unknown {
@@ -42,7 +44,7 @@ function readJson(text: string, status: number): unknown {
 export async function api<Name extends EndpointName>(
   name: Name,
   input: Sent<Name>,
-  exchange: Exchange = byFetch,
+  exchange: Exchange = fetchWithin(TIMEOUT_MS),
 ): Promise<Output<Name>> {
   const endpoint: Endpoint = contract[name];
   const { url, body } = requestFor(endpoint, input as object);

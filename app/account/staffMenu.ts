@@ -7,5 +7,6 @@ export const staffMenu: MenuItem[] = [
 
   { to: 'StaffPayments', label: 'Desk payments', icon: 'cash-outline' },
 
+  { to: 'StaffAlerts', label: 'Alert settings', icon: 'options-outline' },
   { to: 'StaffHealth', label: 'Health log', icon: 'pulse-outline' },
 ];

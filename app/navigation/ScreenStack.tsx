@@ -4,6 +4,7 @@ import { type ComponentType, type ReactElement, Suspense } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { BackLink, Page } from '@/components/Page';
 import { Spinner } from '@/components/ui/Spinner';
+import { reportCrash } from '@/services/crashReports';
 import { ScreenFault } from './ScreenFault';
 import { StaffOnly } from './StaffOnly';
 import type { ScreenEntry } from './types';
@@ -33,7 +34,7 @@ export function ScreenStack({ screens }: Props): ReactElement {
         );
         return (
           <BackLink value={previous && { label: titleOf(previous), onPress: () => navigation.goBack() }}>
-            <ErrorBoundary FallbackComponent={ScreenFault}>
+            <ErrorBoundary FallbackComponent={ScreenFault} onError={reportCrash}>
               <Suspense fallback={loading}>
                 {screens[route.name]?.staffOnly ? <StaffOnly>{children}</StaffOnly> : children}
               </Suspense>
