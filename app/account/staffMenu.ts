@@ -4,6 +4,8 @@ export const staffMenu: MenuItem[] = [
   { to: 'StaffCheckIn', label: 'Check-in', icon: 'scan-outline' },
 
   { to: 'StaffRequests', label: 'Requests', icon: 'file-tray-outline' },
+  { to: 'StaffInquiries', label: 'Inquiry queue', icon: 'chatbubbles-outline' },
+  { to: 'StaffSlots', label: 'Slots', icon: 'stopwatch-outline' },
 
   { to: 'StaffPayments', label: 'Desk payments', icon: 'cash-outline' },
 
