@@ -9,6 +9,7 @@ import { Column } from '@/components/ui/Column';
 import { useFonts } from '@/components/ui/useFonts';
 import { watchConnection } from '@/services/reachability';
 import { usePendingLink } from '@/stores/pendingLink';
+import { useProfileDraft } from '@/stores/profileDraft';
 import { useSignIn } from '@/stores/signIn';
 import { AccountCache } from './AccountCache';
 import { EntryNavigator } from './navigation/EntryNavigator';
@@ -18,7 +19,7 @@ void preventAutoHideAsync();
 // On the web this is what takes the tabs that are not showing out of the keyboard's reach.
 enableScreens();
 
-const SAVED_STORES = [useSignIn, usePendingLink];
+const SAVED_STORES = [useSignIn, usePendingLink, useProfileDraft];
 
 export function App(): ReactElement | null {
   const [restored, setRestored] = useState(false);

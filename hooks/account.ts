@@ -82,8 +82,11 @@ export function useDeletionPreview(): Read<'previewDeletion'> {
   return useRead('family', 'previewDeletion', {}, { gcTime: 0 });
 }
 
-export function useDeleteMe(): Write<'deleteMe'> {
-  return useWrite('deleteMe', [], () => endSignIn('left'));
+export function useDeleteMe(ending: 'deleted' | 'tooYoung'): Write<'deleteMe'> {
+  return useWrite('deleteMe', [], () => {
+    // The server also closes the socket, which may already have ended this sign-in as expired.
+    endSignIn(ending);
+  });
 }
 
 export function useAddChild(): Write<'addChild'> {

@@ -25,6 +25,8 @@ export interface Form<Values> {
   /** A failure that belongs to no field. Show it in a `Notice`. */
   message: string | null;
   busy: boolean;
+  /** Changed since it was last saved. Give it to a `DiscardGuard`. */
+  unsaved: boolean;
   submit: () => void;
   reset: () => void;
 }
@@ -38,6 +40,7 @@ export function useForm<Name extends EndpointName, Values extends object>(
   { toInput, check, onSaved }: Options<Name, Values> = {},
 ): Form<Values> {
   const [values, setValues] = useState(initial);
+  const [saved, setSaved] = useState(initial);
   const [errors, setErrors] = useState<FieldMessages>({});
   const [message, setMessage] = useState<string | null>(null);
   const sending = useRef(false);
@@ -51,6 +54,7 @@ export function useForm<Name extends EndpointName, Values extends object>(
 
   const set: Form<Values>['set'] = (name, value) => {
     setValues((before) => ({ ...before, [name]: value }));
+    setMessage(null);
     setErrors((before) =>
       Object.fromEntries(Object.entries(before).filter(([path]) => rootOf(path) !== name)),
     );
@@ -69,7 +73,13 @@ export function useForm<Name extends EndpointName, Values extends object>(
     sending.current = true;
     void write
       .mutateAsync(input)
-      .then(onSaved, (failure: ApiError) => show(failure.fields ?? {}, failure.message))
+      .then(
+        (result) => {
+          setSaved(values);
+          onSaved?.(result);
+        },
+        (failure: ApiError) => show(failure.fields ?? {}, failure.message),
+      )
       .finally(() => (sending.current = false));
   };
 
@@ -84,9 +94,11 @@ export function useForm<Name extends EndpointName, Values extends object>(
     errors,
     message,
     busy: write.isPending,
+    unsaved: JSON.stringify(values) !== JSON.stringify(saved),
     submit,
     reset: () => {
       setValues(initial);
+      setSaved(initial);
       show({});
     },
   };

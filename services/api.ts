@@ -58,7 +58,8 @@ export async function api<Name extends EndpointName>(
   setOnline(true);
 
   // A late answer for whoever used this phone before must not touch the next member's screens.
-  if (token && token !== currentToken()) throw new ApiError(0, SIGNED_OUT);
+  const emptySuccess = status === 204 && currentToken() === null;
+  if (token && token !== currentToken() && !emptySuccess) throw new ApiError(0, SIGNED_OUT);
   if (status < 300) return (status === 204 ? undefined : readJson(text, status)) as Output<Name>;
   if (status === 401 && token) endSignIn('expired');
   if (status === 403 && endpoint.access === 'staff') setStaffRefused(true);

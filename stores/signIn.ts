@@ -8,12 +8,14 @@ export interface Session {
   userId: string;
 }
 
+export type Ending = 'expired' | 'left' | 'deleted' | 'tooYoung';
+
 interface SignIn {
   session: Session | null;
   /** The member as the server gave them at sign-in. Null after a restart. */
   arrival: User | null;
   /** How the last sign-in ended, since the app started. */
-  ended: 'expired' | 'left' | null;
+  ended: Ending | null;
   /** The server refused a staff call, whatever roles the cache still shows. */
   staffRefused: boolean;
 }
@@ -37,7 +39,7 @@ export function beginSignIn({ token, user }: { token: string; user: User }): voi
   useSignIn.setState({ ...SIGNED_OUT, session: { token, userId: user.id }, arrival: user });
 }
 
-export function endSignIn(ended: 'expired' | 'left'): void {
+export function endSignIn(ended: Ending): void {
   useSignIn.setState({ ...SIGNED_OUT, ended });
 }
 

@@ -6,9 +6,8 @@ import { Field } from '@/components/ui/Field';
 import { Notice } from '@/components/ui/Notice';
 import { useEnter } from '@/hooks/account';
 import { useForm } from '@/hooks/useForm';
-import { useSignIn } from '@/stores/signIn';
 import { CURRENT_PASSWORD_FIELD, EMAIL_FIELD, NEW_PASSWORD_FIELD } from './fields';
-import { PendingLinkNotice } from './PendingLinkNotice';
+import { ArrivalNotice } from './ArrivalNotice';
 
 const WAYS_IN = {
   signIn: {
@@ -32,15 +31,10 @@ interface Props {
 export function CredentialsPage({ way, children }: Props): ReactElement {
   const { header, button, password } = WAYS_IN[way];
   const form = useForm(useEnter(way), { email: '', password: '' });
-  const expired = useSignIn((signIn) => signIn.ended === 'expired');
   const passwordInput = useRef<TextInput>(null);
   return (
     <Page tall {...header} footer={<Button {...button} busy={form.busy} onPress={form.submit} />}>
-      {expired ? (
-        <Notice kind="info" message="You were signed out. Sign in again to go on." />
-      ) : (
-        <PendingLinkNotice />
-      )}
+      <ArrivalNotice />
       <Field
         {...EMAIL_FIELD}
         {...form.field('email')}

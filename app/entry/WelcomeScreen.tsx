@@ -8,7 +8,7 @@ import { Stack } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { WelcomeArt } from '@/components/ui/WelcomeArt';
 import { Wordmark } from '@/components/ui/Wordmark';
-import { PendingLinkNotice } from './PendingLinkNotice';
+import { ArrivalNotice } from './ArrivalNotice';
 
 export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElement {
   return (
@@ -18,7 +18,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElem
       <WelcomeArt />
       <Text variant="display">{'Get your team\non the court'}</Text>
       <Text>Tournaments, schedules and your pass, in one place.</Text>
-      <PendingLinkNotice />
+      <ArrivalNotice />
       <Stack>
         <Button label="Sign in" onPress={() => navigation.navigate('SignIn')} />
         <Button label="Create account" variant="pale" onPress={() => navigation.navigate('SignUp')} />

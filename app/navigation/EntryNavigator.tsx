@@ -8,10 +8,8 @@ import { entryLinks } from './links';
 import { entryScreens } from './routes/entry';
 import { ScreenStack } from './ScreenStack';
 
-const AFTER_ENDING = {
-  expired: { routes: [{ name: 'Welcome' }, { name: 'SignIn' }] },
-  left: { routes: [{ name: 'Welcome' }] },
-};
+const WELCOME = { routes: [{ name: 'Welcome' }] };
+const SIGN_IN = { routes: [...WELCOME.routes, { name: 'SignIn' }] };
 
 /** The app for someone who is not signed in. */
 export function EntryNavigator(): ReactElement {
@@ -20,9 +18,10 @@ export function EntryNavigator(): ReactElement {
   return (
     <QueryClientProvider client={cache}>
       <NavigationContainer
+        key={ended}
         {...appearance}
         linking={entryLinks}
-        initialState={ended ? AFTER_ENDING[ended] : undefined}
+        initialState={ended === null ? undefined : ended === 'expired' ? SIGN_IN : WELCOME}
       >
         <ScreenStack screens={entryScreens} />
       </NavigationContainer>

@@ -1,4 +1,10 @@
-import { getStateFromPath, type InitialState, type LinkingOptions } from '@react-navigation/native';
+import {
+  getStateFromPath,
+  getPathFromState,
+  type NavigationState,
+  type PartialState,
+  type LinkingOptions,
+} from '@react-navigation/native';
 import { createURL } from 'expo-linking';
 import { Platform } from 'react-native';
 import { usePendingLink } from '@/stores/pendingLink';
@@ -24,18 +30,23 @@ const memberConfig: Links['config'] = {
 };
 const entryConfig: Links['config'] = { ...base, initialRouteName: 'Welcome', screens: pathsOf(entryScreens) };
 
-export function memberStateFor(path: string): InitialState | undefined {
-  return getStateFromPath(path, memberConfig);
+/** A path that names no member's screen leads to Home. */
+export function memberStateFor(path: string): PartialState<NavigationState> {
+  return getStateFromPath(path, memberConfig) ?? { routes: [{ name: 'Tabs' }] };
 }
 
-export const memberLinks: Links = { prefixes, config: memberConfig };
+export function memberPathFor(route: { name: string; params?: object }): string {
+  return getPathFromState({ routes: [route] }, memberConfig);
+}
+
+export const memberLinks: Links = { prefixes, config: memberConfig, getStateFromPath: memberStateFor };
 
 /** Signed out, a member's link is kept for after sign-in. */
 export const entryLinks: Links = {
   prefixes,
   config: entryConfig,
   getStateFromPath: (path, config) => {
-    if ((memberStateFor(path)?.routes.length ?? 0) > 1) usePendingLink.setState({ path });
+    if (memberStateFor(path).routes.length > 1) usePendingLink.setState({ path });
     return getStateFromPath(path, config);
   },
 };

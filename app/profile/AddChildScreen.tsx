@@ -1,6 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import type { ScreenProps } from '@/app/navigation/types';
 import { BirthDateField } from '@/components/BirthDateField';
+import { DiscardGuard } from '@/components/DiscardGuard';
 import { Page } from '@/components/Page';
 import { Button } from '@/components/ui/Button';
 import { Field } from '@/components/ui/Field';
@@ -8,6 +9,7 @@ import { Notice } from '@/components/ui/Notice';
 import { PersonRow } from '@/components/ui/PersonRow';
 import { Stack } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
+import { TextButton } from '@/components/ui/TextButton';
 import type { Player } from '@/domain/contract/players';
 import { birthDateReadBack, boxesFromDay } from '@/domain/rules/birthDateBoxes';
 import { useAddChild } from '@/hooks/account';
@@ -44,7 +46,13 @@ export function AddChildScreen({ navigation }: ScreenProps<'AddChild'>): ReactEl
   );
 
   return (
-    <Page title="Add your children" line="They need no email or phone." ghost="Kids" footer={footer}>
+    <Page
+      title="Add your children"
+      line="They need no email or phone."
+      ghost="Kids"
+      footer={footer}
+      right={asking && <TextButton tone="inverse" label="Later" onPress={navigation.goBack} />}
+    >
       {added.map(({ id, name, dob }) => (
         <PersonRow
           key={id}
@@ -75,6 +83,7 @@ export function AddChildScreen({ navigation }: ScreenProps<'AddChild'>): ReactEl
           </Text>
         </>
       )}
+      <DiscardGuard unsaved={form.unsaved} />
     </Page>
   );
 }

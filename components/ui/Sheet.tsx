@@ -1,4 +1,5 @@
 import BottomSheet, { BottomSheetScrollView, type BottomSheetBackgroundProps } from '@gorhom/bottom-sheet';
+import { useIsFocused } from '@react-navigation/native';
 import { type ReactElement, type ReactNode, useRef } from 'react';
 import { KeyboardAvoidingView, Modal, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -24,7 +25,9 @@ const RISE = { duration: 200 };
 export function Sheet({ visible, onClose, title, children }: Props): ReactElement | null {
   const insets = useSafeAreaInsets();
   const sheet = useRef<BottomSheet>(null);
-  if (!visible) return null;
+  // A modal would otherwise cover a screen that opens over its own, such as the profile pages.
+  const focused = useIsFocused();
+  if (!visible || !focused) return null;
 
   // It rises again where the owner keeps it open, as during a save.
   const onDraggedAway = (): void => {
