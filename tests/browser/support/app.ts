@@ -1,0 +1,29 @@
+import type { Page } from '@playwright/test';
+
+// Screens lower in the stack stay in the document, hidden. These find only what is showing.
+export const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true });
+export const field = (page: Page, label: string) =>
+  page.getByLabel(label, { exact: true }).filter({ visible: true });
+export const shown = (page: Page, text: string | RegExp) => page.getByText(text).filter({ visible: true });
+
+/** Starts the app already signed in, at a path under /app/ such as `teams/ID`. */
+export async function signInAs(page: Page, member: { id: string; token: string }, path = '') {
+  await page.goto('/openapi.json');
+  await page.evaluate(
+    (session) => localStorage.setItem('tipoff.signIn', JSON.stringify({ state: { session }, version: 0 })),
+    { token: member.token, userId: member.id },
+  );
+  await page.goto(`/app/${path.replace(/^\/(app\/)?/, '')}`);
+}
+
+/** From Welcome. */
+export async function signInByForm(
+  page: Page,
+  { email, password }: { email: string; password: string },
+  way: 'Sign in' | 'Create account' = 'Sign in',
+) {
+  await button(page, way).click();
+  await field(page, 'Email').fill(email);
+  await field(page, 'Password').fill(password);
+  await button(page, way).click();
+}
