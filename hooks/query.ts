@@ -53,15 +53,30 @@ export interface PagedRead<Item> {
   loadMore: () => void;
 }
 
+type PagedOptions = { enabled?: boolean; refetchInterval?: number };
+
 export function usePagedRead<Name extends PagedName>(
   topic: Topic,
   name: Name,
   input: Sent<Name>,
-  options?: { enabled?: boolean; refetchInterval?: number },
+  options?: PagedOptions,
 ): PagedRead<ItemOf<Name>> {
+  return usePages(
+    [topic, name, input],
+    (cursor) => api(name, { ...input, cursor }) as Promise<Page<ItemOf<Name>>>,
+    options,
+  );
+}
+
+/** `usePagedRead`, for an answer that is paged in a way of its own. */
+export function usePages<Item>(
+  key: [Topic, EndpointName, unknown],
+  fetchPage: (cursor: string | undefined) => Promise<Page<Item>>,
+  options?: PagedOptions,
+): PagedRead<Item> {
   const query = useInfiniteQuery({
-    queryKey: [topic, name, input, 'pages'],
-    queryFn: ({ pageParam }) => api(name, { ...input, cursor: pageParam }) as Promise<Page<ItemOf<Name>>>,
+    queryKey: [...key, 'pages'],
+    queryFn: ({ pageParam }) => fetchPage(pageParam),
     initialPageParam: undefined as string | undefined,
     getNextPageParam: (page) => page.next,
     ...options,

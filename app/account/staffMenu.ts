@@ -9,6 +9,9 @@ export const staffMenu: MenuItem[] = [
 
   { to: 'StaffPayments', label: 'Desk payments', icon: 'cash-outline' },
 
+  { to: 'StaffGames', label: 'Games', icon: 'calendar-outline' },
+  { to: 'StaffAnnounce', label: 'Announcements', icon: 'megaphone-outline' },
+
   { to: 'StaffAlerts', label: 'Alert settings', icon: 'options-outline' },
   { to: 'StaffHealth', label: 'Health log', icon: 'pulse-outline' },
 ];

@@ -7,6 +7,10 @@ import { Wordmark } from '@/components/ui/Wordmark';
 import { formatDay } from '@/domain/rules/calendar';
 import { useIsStaff, useMe } from '@/hooks/account';
 import { useToday } from '@/hooks/useToday';
+import { HeaderButtons } from './HeaderButtons';
+import { NowRunning } from './NowRunning';
+import { OpenTournament } from './OpenTournament';
+import { UpNext } from './UpNext';
 
 export function HomeScreen({ navigation }: ScreenProps<'Tabs'>): ReactElement {
   const firstName = useMe().data?.name?.split(/\s/)[0];
@@ -18,8 +22,12 @@ export function HomeScreen({ navigation }: ScreenProps<'Tabs'>): ReactElement {
       line={formatDay(today, 'weekday')}
       ghost="Home"
       left={<Wordmark inverse />}
+      right={<HeaderButtons />}
     >
       <ProfileReminder />
+      <NowRunning />
+      <UpNext />
+      <OpenTournament />
       {staff && (
         <MenuRow
           icon="briefcase-outline"

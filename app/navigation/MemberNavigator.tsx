@@ -1,5 +1,6 @@
 import { type InitialState, NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
+import { PushListener } from '@/app/notifications/PushListener';
 import { usePendingLink } from '@/stores/pendingLink';
 import { useSignIn } from '@/stores/signIn';
 import { appearance } from './appearance';
@@ -35,6 +36,7 @@ export function MemberNavigator(): ReactElement {
       onReady={() => setReady(true)}
     >
       <ScreenStack screens={SCREENS} />
+      <PushListener />
     </NavigationContainer>
   );
 }

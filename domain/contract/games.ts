@@ -46,6 +46,14 @@ export const gameEndpoints = {
     input: Paged.extend({ divisionId: Id }),
     output: pageOf(StaffGame),
   },
+  getGame: {
+    method: 'GET',
+    path: '/games/:id',
+    access: 'staff',
+    summary: 'One game',
+    input: ById,
+    output: StaffGame,
+  },
   listRegisteredTeams: {
     method: 'GET',
     path: '/divisions/:id/teams',

@@ -14,6 +14,7 @@ export type Topic =
   | 'notifications'
   | 'schedule'
   | 'slots'
+  | 'games'
   | 'bookings'
   | 'courtRequests'
   | 'reels'

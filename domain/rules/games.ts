@@ -18,3 +18,5 @@ export function allTimesPosted({ games, posted }: { games: number; posted: numbe
 export function matchup(game: { homeTeamName: string; awayTeamName: string }): string {
   return `${game.homeTeamName} vs ${game.awayTeamName}`;
 }
+
+export const TIME_NOT_POSTED = 'Time to come';

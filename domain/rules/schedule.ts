@@ -14,8 +14,8 @@ interface ScheduleFacts {
   /** Each is on a day of one of the events. */
   games: readonly Game[];
   from: Day;
-  /** The last day whose games are given, when there may be later ones. */
-  through: Day | null;
+  /** The last day whose games are given. */
+  through: Day;
 }
 
 function compareText(first: string, second: string): number {
@@ -62,7 +62,7 @@ export function layOutSchedule(
   }
 
   const all = [...byDate.values()].sort((first, second) => compareText(first.date, second.date));
-  const days = all.filter(({ date }) => through === null || date <= through).slice(0, DAYS_PER_PAGE);
+  const days = all.filter(({ date }) => date <= through).slice(0, DAYS_PER_PAGE);
   for (const day of days) day.games.sort(compareGames);
   return { days, next: all[days.length]?.date ?? null };
 }

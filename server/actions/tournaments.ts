@@ -20,7 +20,7 @@ import { requireDivision, requireTournament, toTournament } from './tournamentVi
 type DivisionInput = Input<'createTournament'>['divisions'][number];
 
 function tournamentsChanged(tx: Transaction): void {
-  tx.changed('everyone', 'tournaments', 'schedule', 'teams', 'registrations');
+  tx.changed('everyone', 'tournaments', 'schedule', 'games', 'reels', 'teams', 'registrations');
 }
 
 async function checkNoEntries(tx: Transaction, divisions: Division[], verb: string): Promise<void> {

@@ -1,9 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { existsSync, mkdirSync } from 'node:fs';
-import { writeFile } from 'node:fs/promises';
-import { join } from 'node:path';
+import { readdir, rename, rm, stat, writeFile } from 'node:fs/promises';
+import { basename, join } from 'node:path';
+import type { VideoKind } from './fileKind';
 
 const FLYER_URL = /^\/media\/([\da-f-]{36}\.webp)$/;
+const VIDEO_URL = /^\/media\/([\da-f-]{36}\.(?:mp4|mov))$/;
 const FLYER_SIDE = 1600;
 
 export interface MediaStore {
@@ -14,6 +16,12 @@ export interface MediaStore {
   saveFlyer: (uploadPath: string) => Promise<string | null>;
   /** The file behind a flyer's URL, or null when there is none. */
   flyerPath: (url: string) => string | null;
+  /** Moves a video in and gives its URL, which only names it: a video is served through its reel's links. */
+  saveVideo: (uploadPath: string, kind: VideoKind) => Promise<string>;
+  videoPath: (url: string) => string | null;
+  remove: (url: string) => Promise<void>;
+  /** Deletes what uploads cut off by a crash left behind. */
+  dropIncoming: (before: number) => Promise<void>;
 }
 
 async function reencode(path: string): Promise<Buffer | null> {
@@ -33,6 +41,10 @@ export function openMediaStore(dataDir: string): MediaStore {
   const folder = join(dataDir, 'media');
   const incomingFolder = join(dataDir, 'incoming');
   for (const path of [folder, incomingFolder]) mkdirSync(path, { recursive: true });
+  const pathOf = (pattern: RegExp) => (url: string): string | null => {
+    const name = pattern.exec(url)?.[1];
+    return name && existsSync(join(folder, name)) ? join(folder, name) : null;
+  };
   return {
     folder,
     incomingFolder,
@@ -43,9 +55,21 @@ export function openMediaStore(dataDir: string): MediaStore {
       await writeFile(join(folder, name), bytes, { flush: true });
       return `/media/${name}`;
     },
-    flyerPath(url) {
-      const name = FLYER_URL.exec(url)?.[1];
-      return name && existsSync(join(folder, name)) ? join(folder, name) : null;
+    flyerPath: pathOf(FLYER_URL),
+    async saveVideo(uploadPath, kind) {
+      const name = `${randomUUID()}.${kind}`;
+      await rename(uploadPath, join(folder, name));
+      return `/media/${name}`;
+    },
+    videoPath: pathOf(VIDEO_URL),
+    remove: (url) => rm(join(folder, basename(url)), { force: true }),
+    async dropIncoming(before) {
+      for (const name of await readdir(incomingFolder)) {
+        const path = join(incomingFolder, name);
+        // An upload under way may finish, and leave, between the listing and here.
+        const file = await stat(path).catch(() => null);
+        if (file && file.mtimeMs < before) await rm(path, { force: true });
+      }
     },
   };
 }

@@ -2,6 +2,7 @@ import { type Migration, Migrator, sql } from 'kysely';
 import { isPostgres } from '../models/queries';
 import type { Db } from '../models/tables';
 import * as core from './001-core';
+import * as gamesAndReels from './002-games-and-reels';
 import * as bookings from './003-bookings';
 import * as inquiries from './004-inquiries';
 import * as desk from './005-desk';
@@ -9,6 +10,7 @@ import * as desk from './005-desk';
 /** A released migration never changes. */
 const MIGRATIONS: Record<string, Migration> = {
   '001-core': core,
+  '002-games-and-reels': gamesAndReels,
   '003-bookings': bookings,
   '004-inquiries': inquiries,
   '005-desk': desk,

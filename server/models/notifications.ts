@@ -41,3 +41,26 @@ export const staffWantingAlert = prepared((db, { alertType }: { alertType: Alert
     .where('staff', '=', 1)
     .where((eb) => eb.or([eb('enabled', 'is', null), eb('enabled', '=', 1)])),
 );
+
+/** A copy for everyone with a login, in one statement. Each copy's id is the given one followed by its member's. */
+export const insertForEveryone = prepared(
+  (db, { id, type, title, body, createdAt }: Omit<Notification, 'read' | 'userId' | 'linkId'>) =>
+    db
+      .insertInto('notifications')
+      .columns(['id', 'userId', 'type', 'title', 'body', 'createdAt'])
+      .expression(
+        db
+          .selectFrom('users')
+          .select(({ val, cast, eb }) => [
+            eb(cast<string>(val(id), 'text'), '||', eb.ref('users.id')).as('id'),
+            'users.id as userId',
+            val(type).as('type'),
+            val(title).as('title'),
+            val(body).as('body'),
+            cast(val(createdAt), 'bigint').as('createdAt'),
+          ])
+          .where('email', 'is not', null)
+          .orderBy('users.id'),
+      )
+      .returning(['id', 'userId']),
+);

@@ -2,6 +2,7 @@ import type { Generated, Kysely } from 'kysely';
 import type { Booking } from '../../domain/contract/bookings';
 import type { CourtRequest } from '../../domain/contract/courtRequests';
 import type { Inquiry, InquiryMessage } from '../../domain/contract/inquiries';
+import type { Game } from '../../domain/contract/games';
 import type { Notification } from '../../domain/contract/notifications';
 import type { Payment, StaffAction } from '../../domain/contract/payments';
 import type { Registration } from '../../domain/contract/registrations';
@@ -69,6 +70,10 @@ export interface Tables extends DeskTables {
   waivers: Waiver;
   tournaments: Omit<Tournament, 'status' | 'divisions'> & { published: Bit };
   divisions: Division & { position: number };
+  /** `day` is the facility day of `startAt`. */
+  games: Pick<Game, 'id' | 'divisionId' | 'court' | 'homeTeamId' | 'awayTeamId' | 'startAt'> & { day: Day; timesPosted: Bit };
+  uploads: { url: string; uploadedAt: number };
+  reels: { id: string; title: string; mediaUrl: string; eventId: string | null; postedAt: number };
   teams: { id: string; name: string; coachId: string; createdAt: number; deleted: Flag };
   teamPlayers: { teamId: string; playerId: string };
   teamsLeft: { teamId: string; playerId: string };

@@ -48,6 +48,7 @@ async function readInput(endpoint: Endpoint, request: Request, response: Respons
 }
 
 function answer(response: Response, output: unknown): void {
+  if (response.headersSent) return;
   if (output === undefined) return void response.writeHead(204).end();
   const body = Buffer.isBuffer(output) ? output : JSON.stringify(output);
   response

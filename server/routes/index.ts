@@ -5,9 +5,11 @@ import { alertPrefRoutes } from './alertPrefs';
 import { bookingRoutes } from './bookings';
 import { checkInRoutes } from './checkIns';
 import { courtRequestRoutes } from './courtRequests';
+import { announcementRoutes } from './announcements';
 import { facilityRoutes } from './facility';
 import { healthCheckRoutes } from './healthChecks';
 import { inquiryRoutes } from './inquiries';
+import { gameRoutes } from './games';
 import { inviteRoutes } from './invites';
 import { mediaRoutes } from './media';
 import { notificationRoutes } from './notifications';
@@ -15,8 +17,10 @@ import { passRoutes } from './passes';
 import { paymentRoutes } from './payments';
 import { peopleRoutes } from './people';
 import { playerRoutes } from './players';
+import { reelRoutes } from './reels';
 import { registrationRoutes } from './registrations';
 import { slotRoutes } from './slots';
+import { scheduleRoutes } from './schedule';
 import { teamRoutes } from './teams';
 import { tournamentRoutes } from './tournaments';
 import { waiverRoutes } from './waivers';
@@ -27,9 +31,11 @@ export const handlers: Handlers<Contract> = {
   ...bookingRoutes,
   ...checkInRoutes,
   ...courtRequestRoutes,
+  ...announcementRoutes,
   ...facilityRoutes,
   ...healthCheckRoutes,
   ...inquiryRoutes,
+  ...gameRoutes,
   ...inviteRoutes,
   ...mediaRoutes,
   ...notificationRoutes,
@@ -37,8 +43,10 @@ export const handlers: Handlers<Contract> = {
   ...paymentRoutes,
   ...peopleRoutes,
   ...playerRoutes,
+  ...reelRoutes,
   ...registrationRoutes,
   ...slotRoutes,
+  ...scheduleRoutes,
   ...teamRoutes,
   ...tournamentRoutes,
   ...waiverRoutes,

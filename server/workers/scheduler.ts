@@ -4,6 +4,7 @@ import { expireOverdue } from '../actions/expiry';
 import { resurfaceQuietLeads } from '../actions/inquiries';
 import { forgetLapsedSignIns } from '../actions/signIns';
 import { runHealthChecks } from './healthChecks';
+import { sweepUploads } from './sweepUploads';
 
 /** Each is a plain function of the clock: running it again, or late, does no harm. */
 const JOBS: Record<string, (services: Services) => Promise<void>> = {
@@ -11,6 +12,7 @@ const JOBS: Record<string, (services: Services) => Promise<void>> = {
   quietLeads: (services) => transact(services, resurfaceQuietLeads),
   signIns: (services) => transact(services, forgetLapsedSignIns),
   health: runHealthChecks,
+  uploads: sweepUploads,
 };
 
 /** One job's failure does not stop the others. */

@@ -1,6 +1,7 @@
 import type { ComponentType } from 'react';
 import { AccountScreen } from '@/app/account/AccountScreen';
 import { HomeScreen } from '@/app/home/HomeScreen';
+import { ScheduleScreen } from '@/app/schedule/ScheduleScreen';
 import type { TabIcon } from '@/components/ui/TabBar';
 import type { ScreenProps, TabName } from '../types';
 
@@ -12,7 +13,7 @@ interface TabEntry {
 
 export const tabScreens: Record<TabName, TabEntry> = {
   Tournaments: { path: 'tournaments', icon: 'trophy' },
-  Schedule: { path: 'schedule', icon: 'calendar' },
+  Schedule: { path: 'schedule', icon: 'calendar', component: ScheduleScreen },
   Home: { path: '', icon: 'home', component: HomeScreen },
   Teams: { path: 'teams', icon: 'people' },
   Account: { path: 'account', icon: 'person-circle', component: AccountScreen },

@@ -1,11 +1,12 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { Card } from '@/components/ui/Card';
+import { Row } from '@/components/ui/Row';
+import { Status, type StatusProps } from '@/components/ui/Status';
+import { Text } from '@/components/ui/Text';
 import type { ScheduleEvent } from '@/domain/contract/schedule';
 import { formatDayRange } from '@/domain/rules/calendar';
 import type { EventStatus } from '@/domain/rules/eventStatus';
-import { Card } from './ui/Card';
-import { Row } from './ui/Row';
-import { Status, type StatusProps } from './ui/Status';
-import { Text } from './ui/Text';
 
 const STATUSES: Record<EventStatus, StatusProps> = {
   running: { kind: 'good', label: 'Running', icon: 'play-circle' },
@@ -13,9 +14,10 @@ const STATUSES: Record<EventStatus, StatusProps> = {
   finished: { kind: 'plain', label: 'Finished', icon: 'flag' },
 };
 
-export function EventCard({ event, onPress }: { event: ScheduleEvent; onPress: () => void }): ReactElement {
+export function EventCard({ event }: { event: ScheduleEvent }): ReactElement {
+  const navigation = useNavigation();
   return (
-    <Card onPress={onPress}>
+    <Card onPress={() => navigation.navigate('Tournament', { tournamentId: event.id })}>
       <Text variant="heading" level={false}>
         {event.title}
       </Text>
