@@ -30,6 +30,7 @@ const config: ExpoConfig = {
     'expo-font',
     ['expo-splash-screen', { image: './assets/splash.png', imageWidth: 180, backgroundColor: ORANGE }],
     'expo-secure-store',
+    'expo-video',
     [
       'expo-camera',
       {

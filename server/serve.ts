@@ -1,6 +1,7 @@
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
+import { HOUR } from '../domain/rules/facilityTime';
 import type { Services } from './actions/context';
 import { identify } from './actions/signIns';
 import { createHttpApp } from './routes/httpApp';
@@ -14,6 +15,8 @@ export interface RunningServer {
 }
 
 const STOP_GRACE = 5000;
+// Node's own five minutes would cut off a large reel on gym Wi-Fi.
+const LONGEST_UPLOAD = HOUR;
 
 function localUrl({ address, family, port }: AddressInfo): string {
   if (address === '0.0.0.0' || address === '::') return `http://127.0.0.1:${port}`;
@@ -22,7 +25,7 @@ function localUrl({ address, family, port }: AddressInfo): string {
 
 export async function serve(services: Services, webFolder: string): Promise<RunningServer> {
   await runJobs(services);
-  const server = createServer(createHttpApp(services, webFolder));
+  const server = createServer({ requestTimeout: LONGEST_UPLOAD }, createHttpApp(services, webFolder));
   services.sockets.listen(server, (token) => identify(services, token));
   await once(server.listen(services.settings.port, services.settings.host), 'listening');
   const stopScheduler = startScheduler(services);

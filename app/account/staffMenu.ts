@@ -11,6 +11,7 @@ export const staffMenu: MenuItem[] = [
 
   { to: 'StaffGames', label: 'Games', icon: 'calendar-outline' },
   { to: 'StaffAnnounce', label: 'Announcements', icon: 'megaphone-outline' },
+  { to: 'StaffReels', label: 'Reels upload', icon: 'film-outline' },
 
   { to: 'StaffAlerts', label: 'Alert settings', icon: 'options-outline' },
   { to: 'StaffHealth', label: 'Health log', icon: 'pulse-outline' },

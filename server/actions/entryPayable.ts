@@ -13,6 +13,7 @@ import {
 import { findTeam } from '../models/teams';
 import type { Transaction } from './context';
 import { entryObstacle } from './entryChecks';
+import { refreshGamesOf } from './games';
 import { alertStaff } from './notify';
 import type { Payable, PayableItem } from './payable';
 import { conflict, notFound } from './refusal';
@@ -59,6 +60,7 @@ async function change(
   await updateEntry(tx.db, id, changes);
   const entry = (await findEntry(tx.db, { id })) as EntryRow;
   entryChanged(tx, entry);
+  await refreshGamesOf(tx, entry.teamId);
   return entry;
 }
 

@@ -1,8 +1,10 @@
 import type { Output } from '../../domain/contract';
 import type { Fixture } from '../../domain/contract/schedule';
+import { BOOKING_NAMES } from '../../domain/rules/booking';
+import { facilityDay } from '../../domain/rules/facilityTime';
 import { matchup } from '../../domain/rules/games';
 import { GAME_LENGTH, soonestFixtures } from '../../domain/rules/schedule';
-import { gamesAround } from '../models/schedule';
+import { bookingsAround, gamesAround } from '../models/schedule';
 import type { Caller, Reading } from './context';
 
 async function gameFixtures({ db, now, today }: Reading, userId: string): Promise<Fixture[]> {
@@ -18,6 +20,20 @@ async function gameFixtures({ db, now, today }: Reading, userId: string): Promis
   return [...byId.values()];
 }
 
+async function bookingFixtures({ db, now }: Reading, userId: string): Promise<Fixture[]> {
+  return (await bookingsAround(db, { userId, now })).map(({ id, type, slotStart, slotEnd, forUserId, name }) => ({
+    kind: 'booking',
+    id,
+    title: BOOKING_NAMES[type],
+    date: facilityDay(slotStart),
+    startAt: slotStart,
+    endAt: slotEnd,
+    court: null,
+    childNames: forUserId === userId || name === null ? [] : [name],
+  }));
+}
+
 export async function getUpNext(view: Reading, caller: Caller): Promise<Output<'getUpNext'>> {
-  return { fixtures: soonestFixtures(await gameFixtures(view, caller.id)) };
+  const fixtures = [...(await gameFixtures(view, caller.id)), ...(await bookingFixtures(view, caller.id))];
+  return { fixtures: soonestFixtures(fixtures) };
 }

@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import { HOLDING_STATUSES } from '../../domain/rules/booking';
 import type { Day } from '../../domain/rules/calendar';
 import { FAULT, gameCounts, namedGames } from './games';
 import { prepared, preparedOne } from './queries';
@@ -58,3 +59,23 @@ export const gamesAround = prepared((db, { userId, today }: { userId: string; to
       .where('day', '>=', today);
   return playing('homeTeamId').unionAll(playing('awayTeamId'));
 });
+
+/** The bookings that are not over and are for the member or one of their children, whoever made them. */
+export const bookingsAround = prepared((db, { userId, now }: { userId: string; now: number }) =>
+  db
+    .selectFrom('bookings')
+    .innerJoin('users', 'users.id', 'forUserId')
+    .select(['bookings.id', 'type', 'slotStart', 'slotEnd', 'forUserId', 'users.name'])
+    .where(
+      'forUserId',
+      'in',
+      db
+        .selectFrom('guardianships')
+        .select('childId')
+        .where('guardianId', '=', userId)
+        .unionAll(db.selectFrom('users').select('id as childId').where('id', '=', userId)),
+    )
+    .where('slotEnd', '>', now)
+    // As an expression, so that SQLite does not start from the facility's every booking by status.
+    .where(sql`status || ''`, 'in', HOLDING_STATUSES),
+);

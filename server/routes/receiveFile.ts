@@ -60,7 +60,10 @@ export async function receiveFile<Kept>(
 
   try {
     const read = promisify(multer({ storage, limits: { files: 1, fields: 5 } }).single('file'));
-    const failure = await read(request, response).catch((error: unknown) => error);
+    const finished = read(request, response).catch((error: unknown) => error);
+    // multer reads a refused file to its end. We answer sooner, unless that would close the connection on the sender.
+    const refused = new Promise((resolve) => inspector.on('error', resolve));
+    const failure = await (response.shouldKeepAlive ? Promise.race([finished, refused]) : finished);
     if (failure instanceof Refusal || (failure instanceof Error && 'syscall' in failure)) throw failure;
     if (failure || !request.file) {
       throw new Refusal(400, { code: 'unreadable', message: 'Send one file, in a form field named file.' });

@@ -1,11 +1,14 @@
 import { lazy } from 'react';
 import { NotificationsScreen } from '@/app/notifications/NotificationsScreen';
+import { ReelsScreen } from '@/app/reels/ReelsScreen';
 import type { Screens } from '../types';
 
 export type ScheduleRoutes = {
   Notifications: undefined;
   Reels: undefined;
   StaffAnnounce: undefined;
+  StaffReels: undefined;
+  StaffReelUpload: undefined;
   StaffGames: undefined;
   StaffEventGames: { tournamentId: string };
   StaffGame: { tournamentId: string; divisionId: string; gameId?: string };
@@ -13,12 +16,24 @@ export type ScheduleRoutes = {
 
 export const scheduleScreens: Screens<ScheduleRoutes> = {
   Notifications: { title: 'Notifications', path: 'notifications', component: NotificationsScreen },
-  Reels: { title: 'Reels', path: 'reels' },
+  Reels: { title: 'Reels', path: 'reels', component: ReelsScreen },
   StaffAnnounce: {
     title: 'Announcements',
     path: 'staff/announcements',
     staffOnly: true,
     component: lazy(async () => ({ default: (await import('@/app/staff/AnnounceScreen')).AnnounceScreen })),
+  },
+  StaffReels: {
+    title: 'Reels',
+    path: 'staff/reels',
+    staffOnly: true,
+    component: lazy(async () => ({ default: (await import('@/app/staff/reels/ManageReelsScreen')).ManageReelsScreen })),
+  },
+  StaffReelUpload: {
+    title: 'Upload a reel',
+    path: 'staff/reels/upload',
+    staffOnly: true,
+    component: lazy(async () => ({ default: (await import('@/app/staff/reels/UploadReelScreen')).UploadReelScreen })),
   },
   StaffGames: {
     title: 'Events',
