@@ -8,7 +8,12 @@ export function HeaderButtons(): ReactElement {
   const unread = useUnreadCount();
   return (
     <>
-      <IconButton icon="qr-code-outline" label="My pass" tone="inverse" onPress={() => navigation.navigate('Pass')} />
+      <IconButton
+        icon="qr-code-outline"
+        label="My pass"
+        tone="inverse"
+        onPress={() => navigation.navigate('Pass')}
+      />
       <IconButton
         icon="notifications-outline"
         label={unread > 0 ? `Notifications, ${unread} unread` : 'Notifications'}

@@ -26,7 +26,10 @@ export function OpenTournament(): ReactElement | null {
         line={`Enter by ${formatDay(open.registrationDeadline, 'shortWeekday')}`}
         onPress={() => navigation.navigate('Tournament', { tournamentId: open.id })}
       />
-      <Button label="Register a team" onPress={() => navigation.navigate('Register', { tournamentId: open.id })} />
+      <Button
+        label="Register a team"
+        onPress={() => navigation.navigate('Register', { tournamentId: open.id })}
+      />
     </Stack>
   );
 }

@@ -37,7 +37,9 @@ export function UpNext(): ReactElement {
                 key={fixture.id}
                 day={fixture.date}
                 title={fixture.title}
-                line={[timeOf(fixture), fixture.court, listInWords(fixture.childNames)].filter(Boolean).join(' · ')}
+                line={[timeOf(fixture), fixture.court, listInWords(fixture.childNames)]
+                  .filter(Boolean)
+                  .join(' · ')}
                 onPress={() => open(fixture)}
               />
             ))

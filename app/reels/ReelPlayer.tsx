@@ -26,7 +26,13 @@ function Video({ url, onRetry }: { url: string; onRetry: () => void }): ReactEle
   // In a browser a player can start only once its view is there.
   useEffect(() => player.play(), [player]);
   if (status === 'error') {
-    return <Notice kind="error" message="This reel would not play." action={{ label: 'Try again', onPress: onRetry }} />;
+    return (
+      <Notice
+        kind="error"
+        message="This reel would not play."
+        action={{ label: 'Try again', onPress: onRetry }}
+      />
+    );
   }
   return <VideoView player={player} nativeControls playsInline contentFit="contain" style={styles.video} />;
 }

@@ -30,7 +30,11 @@ export function ReelsScreen({ navigation }: ScreenProps<'Reels'>): ReactElement 
           {reel.id === playingId ? (
             <ReelPlayer id={reel.id} />
           ) : (
-            <Tappable aria-label={`Play ${reel.title}`} style={styles.poster} onPress={() => setPlayingId(reel.id)}>
+            <Tappable
+              aria-label={`Play ${reel.title}`}
+              style={styles.poster}
+              onPress={() => setPlayingId(reel.id)}
+            >
               <Icon name="play-circle" size="hero" tone="bright" />
             </Tappable>
           )}
@@ -44,7 +48,11 @@ export function ReelsScreen({ navigation }: ScreenProps<'Reels'>): ReactElement 
           </Row>
         </Card>
       )}
-      empty={{ icon: 'film-outline', title: 'No reels yet', line: 'Highlights show here when staff post them.' }}
+      empty={{
+        icon: 'film-outline',
+        title: 'No reels yet',
+        line: 'Highlights show here when staff post them.',
+      }}
     />
   );
 }

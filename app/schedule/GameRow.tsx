@@ -15,7 +15,9 @@ export function GameRow({ game }: { game: ScheduleGame }): ReactElement {
         <Text variant="label" tone={startAt === null ? 'quiet' : 'accent'}>
           {startAt === null ? TIME_NOT_POSTED : formatTime(startAt)}
         </Text>
-        {startAt !== null && !timesPosted && <Status kind="waiting" icon="eye-off" label="Only staff see this" />}
+        {startAt !== null && !timesPosted && (
+          <Status kind="waiting" icon="eye-off" label="Only staff see this" />
+        )}
       </Row>
       <Text variant="strong">{matchup(game)}</Text>
       <Text variant="small" tone="quiet">

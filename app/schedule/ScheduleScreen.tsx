@@ -53,7 +53,9 @@ export function ScheduleScreen({ navigation }: ScreenProps<'Tabs'>): ReactElemen
       line="All times are Phoenix time."
       ghost="Games"
       right={
-        staff && <TextButton tone="inverse" label="Edit games" onPress={() => navigation.navigate('StaffGames')} />
+        staff && (
+          <TextButton tone="inverse" label="Edit games" onPress={() => navigation.navigate('StaffGames')} />
+        )
       }
       query={{ ...schedule, data: lines, items: lines ?? [] }}
       keyOf={({ key }) => key}

@@ -14,7 +14,10 @@ const game = (id, startAt, timesPosted = true) => ({
   awayTeamName: `Away ${id}`,
 });
 const layOut = (facts, showUnposted = false) =>
-  layOutSchedule({ events: [classic], games: [], from: SATURDAY, through: '9999-12-31', ...facts }, showUnposted);
+  layOutSchedule(
+    { events: [classic], games: [], from: SATURDAY, through: '9999-12-31', ...facts },
+    showUnposted,
+  );
 
 test('a game is under its Phoenix day at any minute of it', () => {
   fc.assert(

@@ -21,7 +21,9 @@ import { findDivision, findTournament } from '../models/tournaments';
 import type { Caller, Reading, Transaction } from './context';
 import { badFields, notFound } from './refusal';
 
-export function toGame<Row extends { timesPosted: Bit }>(row: Row): Omit<Row, 'timesPosted'> & { timesPosted: boolean } {
+export function toGame<Row extends { timesPosted: Bit }>(
+  row: Row,
+): Omit<Row, 'timesPosted'> & { timesPosted: boolean } {
   return { ...row, timesPosted: row.timesPosted === 1 };
 }
 
@@ -59,7 +61,12 @@ export async function listRegisteredTeams(
   return toPage(await registeredTeams(db, { divisionId: id, cursor }));
 }
 
-async function checkAndSave(tx: Transaction, staff: Caller, id: string, game: Input<'createGame'>): Promise<StaffGame> {
+async function checkAndSave(
+  tx: Transaction,
+  staff: Caller,
+  id: string,
+  game: Input<'createGame'>,
+): Promise<StaffGame> {
   const { divisionId, court, homeTeamId, awayTeamId, startAt, timesPosted = false } = game;
   const division = await findDivision(tx.db, { id: divisionId });
   if (!division) throw notFound('division');
@@ -86,7 +93,11 @@ export function createGame(tx: Transaction, staff: Caller, game: Input<'createGa
   return checkAndSave(tx, staff, newId(), game);
 }
 
-export async function updateGame(tx: Transaction, staff: Caller, changes: Input<'updateGame'>): Promise<StaffGame> {
+export async function updateGame(
+  tx: Transaction,
+  staff: Caller,
+  changes: Input<'updateGame'>,
+): Promise<StaffGame> {
   return checkAndSave(tx, staff, changes.id, { ...(await getGame(tx, staff, changes)), ...changes });
 }
 
@@ -105,7 +116,11 @@ export async function countGames(
   return { games: counts?.games ?? 0, posted: counts?.posted ?? 0 };
 }
 
-export async function postTimes(tx: Transaction, _staff: Caller, { id, timesPosted }: Input<'postTimes'>): Promise<void> {
+export async function postTimes(
+  tx: Transaction,
+  _staff: Caller,
+  { id, timesPosted }: Input<'postTimes'>,
+): Promise<void> {
   if (!(await findTournament(tx.db, { id }))) throw notFound('tournament');
   await setTimesPosted(tx.db, id, bit(timesPosted));
   gamesChanged(tx);

@@ -43,10 +43,16 @@ export async function getReel(view: Reading, _member: Caller, { id }: Input<'get
 }
 
 /** The file that a link opens. */
-export async function linkedVideo(view: Reading, { id, expires = '', signature = '' }: Input<'playReel'>): Promise<string> {
+export async function linkedVideo(
+  view: Reading,
+  { id, expires = '', signature = '' }: Input<'playReel'>,
+): Promise<string> {
   const [given, right] = [Buffer.from(signature), Buffer.from(signatureOf(view, id, expires))];
   if (given.length !== right.length || !timingSafeEqual(given, right) || !(Number(expires) > view.now)) {
-    throw new Refusal(403, { code: 'link_expired', message: 'This link has expired. Open the reel in the app.' });
+    throw new Refusal(403, {
+      code: 'link_expired',
+      message: 'This link has expired. Open the reel in the app.',
+    });
   }
   const path = view.services.media.videoPath((await reelRow(view, id)).mediaUrl);
   if (!path) throw notFound('video');
@@ -65,18 +71,30 @@ async function checkAndSave(tx: Transaction, staff: Caller, reel: Tables['reels'
 export async function postReel(tx: Transaction, staff: Caller, input: Input<'postReel'>): Promise<Reel> {
   const { title, videoUrl: mediaUrl, eventId = null } = input;
   if (!tx.services.media.videoPath(mediaUrl)) {
-    throw brokenRule('no_video', 'That is not an uploaded MP4 or MOV video. Choose the video again.', 'videoUrl');
+    throw brokenRule(
+      'no_video',
+      'That is not an uploaded MP4 or MOV video. Choose the video again.',
+      'videoUrl',
+    );
   }
   const { id, postedAt } = (await reelOfVideo(tx.db, { mediaUrl })) ?? { id: newId(), postedAt: tx.now };
   return checkAndSave(tx, staff, { id, title, mediaUrl, eventId, postedAt });
 }
 
-export async function updateReel(tx: Transaction, staff: Caller, changes: Input<'updateReel'>): Promise<Reel> {
+export async function updateReel(
+  tx: Transaction,
+  staff: Caller,
+  changes: Input<'updateReel'>,
+): Promise<Reel> {
   const { eventTitle, ...reel } = await reelRow(tx, changes.id);
   return checkAndSave(tx, staff, { ...reel, ...changes });
 }
 
-export async function removeReel(tx: Transaction, _staff: Caller, { id }: Input<'removeReel'>): Promise<void> {
+export async function removeReel(
+  tx: Transaction,
+  _staff: Caller,
+  { id }: Input<'removeReel'>,
+): Promise<void> {
   const { mediaUrl } = await reelRow(tx, id);
   await deleteReelRow(tx.db, id);
   tx.afterCommit(() => tx.services.media.remove(mediaUrl));

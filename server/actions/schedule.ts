@@ -6,7 +6,8 @@ import { eventStatus } from '../../domain/rules/eventStatus';
 import { allTimesPosted } from '../../domain/rules/games';
 import { isStaff } from '../../domain/rules/roles';
 import { layOutSchedule } from '../../domain/rules/schedule';
-import { eventsFrom, gameCountsBetween, gamesBetween, lastDayOfPage } from '../models/schedule';
+import { gameCountsBetween, gamesBetween } from '../models/games';
+import { eventsFrom, lastDayOfPage } from '../models/schedule';
 import { type Caller, perServer, type Reading, revisionOf } from './context';
 import { toGame } from './games';
 
@@ -38,7 +39,11 @@ const answers = perServer(
 );
 
 /** The schedule as JSON. Its key holds everything that it depends on, so a stale copy is never found. */
-export function getSchedule(view: Reading, caller: Caller, { from = view.today }: Input<'getSchedule'>): Promise<Buffer> {
+export function getSchedule(
+  view: Reading,
+  caller: Caller,
+  { from = view.today }: Input<'getSchedule'>,
+): Promise<Buffer> {
   const forStaff = isStaff(caller);
   const key = [revisionOf(view.services, ['schedule']), view.today, from, forStaff].join();
   return answers(view.services).forceFetch(key, { context: () => buildSchedule(view, from, forStaff) });

@@ -41,10 +41,12 @@ export function openMediaStore(dataDir: string): MediaStore {
   const folder = join(dataDir, 'media');
   const incomingFolder = join(dataDir, 'incoming');
   for (const path of [folder, incomingFolder]) mkdirSync(path, { recursive: true });
-  const pathOf = (pattern: RegExp) => (url: string): string | null => {
-    const name = pattern.exec(url)?.[1];
-    return name && existsSync(join(folder, name)) ? join(folder, name) : null;
-  };
+  const pathOf =
+    (pattern: RegExp) =>
+    (url: string): string | null => {
+      const name = pattern.exec(url)?.[1];
+      return name && existsSync(join(folder, name)) ? join(folder, name) : null;
+    };
   return {
     folder,
     incomingFolder,

@@ -1,4 +1,5 @@
-import { type InferResult, sql } from 'kysely';
+import { sql } from 'kysely';
+import type { Day } from '../../domain/rules/calendar';
 import type { GameFault } from '../../domain/rules/games';
 import { PAGE_QUERY_LIMIT, prepared, preparedOne } from './queries';
 import type { Bit, Db, Tables } from './tables';
@@ -8,26 +9,24 @@ const isRegistered = (team: string) => sql`exists (select 1 from registrations a
   and entry.status = 'registered')`;
 
 /** Derived on every read, so that no change to an entry or a tournament can leave a wrong game showing. */
-export const FAULT = sql<GameFault | null>`case
+const FAULT = sql<GameFault | null>`case
   when not (${isRegistered('games.homeTeamId')} and ${isRegistered('games.awayTeamId')}) then 'team_not_registered'
   when games.day not between tournaments."startDate" and tournaments."endDate" then 'outside_event'
   end`;
 
-export const gamesInEvents = (db: Db) =>
+const gamesInEvents = (db: Db) =>
   db
     .selectFrom('games')
     .innerJoin('divisions', 'divisions.id', 'games.divisionId')
     .innerJoin('tournaments', 'tournaments.id', 'divisions.tournamentId');
 
-export const namedGames = (db: Db) =>
+const namedGames = (db: Db) =>
   gamesInEvents(db)
     .innerJoin('teams as home', 'home.id', 'homeTeamId')
     .innerJoin('teams as away', 'away.id', 'awayTeamId')
     .select(['games.id', 'tournamentId', 'games.divisionId', 'divisions.name as divisionName', 'court'])
     .select(['homeTeamId', 'home.name as homeTeamName', 'awayTeamId', 'away.name as awayTeamName'])
     .select(['startAt', 'timesPosted']);
-
-export type GameRow = InferResult<ReturnType<typeof namedGames>>[number];
 
 export const findGame = preparedOne((db, { id }: { id: string }) =>
   namedGames(db).select(FAULT.as('fault')).where('games.id', '=', id),
@@ -38,14 +37,16 @@ export const gamesInDivision = prepared(
     namedGames(db)
       .select(FAULT.as('fault'))
       .where('games.divisionId', '=', divisionId)
-      .where(({ eb, refTuple, tuple }) => eb(refTuple('startAt', 'games.id'), '>', tuple(afterStart, afterId)))
+      .where(({ eb, refTuple, tuple }) =>
+        eb(refTuple('startAt', 'games.id'), '>', tuple(afterStart, afterId)),
+      )
       .orderBy('startAt')
       .orderBy('games.id')
       .limit(PAGE_QUERY_LIMIT),
 );
 
 /** For each event, its games that are on the schedule and how many of them are posted. */
-export const gameCounts = (db: Db) =>
+const gameCounts = (db: Db) =>
   gamesInEvents(db)
     .select(({ fn }) => [
       'tournamentId',
@@ -59,25 +60,67 @@ export const gameCountsOf = preparedOne((db, { id }: { id: string }) =>
   gameCounts(db).where('tournamentId', '=', id),
 );
 
-export const registeredTeams = prepared((db, { divisionId, cursor }: { divisionId: string; cursor: string }) =>
-  db
-    .selectFrom('registrations')
-    .innerJoin('teams', 'teams.id', 'teamId')
-    .select(['teams.id', 'teams.name'])
-    .where('divisionId', '=', divisionId)
-    .where('status', '=', 'registered')
-    .where('teams.id', '>', cursor)
-    .orderBy('teams.id')
-    .limit(PAGE_QUERY_LIMIT),
+const shownGames = (db: Db) => namedGames(db).where('published', '=', 1).where(FAULT, 'is', null);
+
+export const gamesBetween = prepared((db, { from, through }: { from: Day; through: Day }) =>
+  shownGames(db).where('day', '>=', from).where('day', '<=', through),
 );
 
-export const registeredEntry = preparedOne((db, { teamId, divisionId }: { teamId: string; divisionId: string }) =>
-  db
+export const gameCountsBetween = prepared((db, { from, through }: { from: Day; through: Day }) =>
+  gameCounts(db).where('endDate', '>=', from).where('startDate', '<=', through),
+);
+
+/** From today on: a row for each tie to a game, as a team's owner, its player or a player's guardian. */
+export const gamesAround = prepared((db, { userId, today }: { userId: string; today: Day }) => {
+  const unnamed = sql<string | null>`null`.as('childName');
+  const ties = db
     .selectFrom('registrations')
-    .select('id')
-    .where('teamId', '=', teamId)
-    .where('divisionId', '=', divisionId)
-    .where('status', '=', 'registered'),
+    .select(['id as registrationId', unnamed])
+    .where('ownerId', '=', userId)
+    .unionAll(
+      db.selectFrom('entryPlayers').select(['registrationId', unnamed]).where('playerId', '=', userId),
+    )
+    .unionAll(
+      db
+        .selectFrom('guardianships')
+        .innerJoin('entryPlayers', 'playerId', 'childId')
+        .innerJoin('users', 'users.id', 'childId')
+        .select(['registrationId', 'users.name as childName'])
+        .where('guardianId', '=', userId),
+    );
+  const playing = (side: 'homeTeamId' | 'awayTeamId') =>
+    shownGames(db)
+      .innerJoin('registrations as ours', (join) =>
+        join.onRef('ours.teamId', '=', side).onRef('ours.divisionId', '=', 'games.divisionId'),
+      )
+      .innerJoin(ties.as('ties'), 'ties.registrationId', 'ours.id')
+      .select(['day', 'childName'])
+      .where('ours.status', '=', 'registered')
+      .where('day', '>=', today);
+  return playing('homeTeamId').unionAll(playing('awayTeamId'));
+});
+
+export const registeredTeams = prepared(
+  (db, { divisionId, cursor }: { divisionId: string; cursor: string }) =>
+    db
+      .selectFrom('registrations')
+      .innerJoin('teams', 'teams.id', 'teamId')
+      .select(['teams.id', 'teams.name'])
+      .where('divisionId', '=', divisionId)
+      .where('status', '=', 'registered')
+      .where('teams.id', '>', cursor)
+      .orderBy('teams.id')
+      .limit(PAGE_QUERY_LIMIT),
+);
+
+export const registeredEntry = preparedOne(
+  (db, { teamId, divisionId }: { teamId: string; divisionId: string }) =>
+    db
+      .selectFrom('registrations')
+      .select('id')
+      .where('teamId', '=', teamId)
+      .where('divisionId', '=', divisionId)
+      .where('status', '=', 'registered'),
 );
 
 export const anyGameOf = preparedOne((db, { teamId }: { teamId: string }) =>

@@ -71,7 +71,10 @@ export interface Tables extends DeskTables {
   tournaments: Omit<Tournament, 'status' | 'divisions'> & { published: Bit };
   divisions: Division & { position: number };
   /** `day` is the facility day of `startAt`. */
-  games: Pick<Game, 'id' | 'divisionId' | 'court' | 'homeTeamId' | 'awayTeamId' | 'startAt'> & { day: Day; timesPosted: Bit };
+  games: Pick<Game, 'id' | 'divisionId' | 'court' | 'homeTeamId' | 'awayTeamId' | 'startAt'> & {
+    day: Day;
+    timesPosted: Bit;
+  };
   uploads: { url: string; uploadedAt: number };
   reels: { id: string; title: string; mediaUrl: string; eventId: string | null; postedAt: number };
   teams: { id: string; name: string; coachId: string; createdAt: number; deleted: Flag };

@@ -30,13 +30,20 @@ class Inspector extends Transform {
   private head = Buffer.alloc(0);
   private size = 0;
 
-  override _transform(chunk: Buffer, _encoding: string, done: (error: Error | null, chunk?: Buffer) => void): void {
+  override _transform(
+    chunk: Buffer,
+    _encoding: string,
+    done: (error: Error | null, chunk?: Buffer) => void,
+  ): void {
     this.size += chunk.length;
     if (!this.kind) this.head = Buffer.concat([this.head, chunk.subarray(0, HEAD_BYTES)]);
     if (this.size < HEAD_BYTES) return done(null, chunk);
     this.kind ??= fileKind(this.head);
     if (!this.kind) return done(wrongFile());
-    done(this.size > (this.kind === 'image' ? LIMITS.flyerBytes : LIMITS.reelBytes) ? tooLarge() : null, chunk);
+    done(
+      this.size > (this.kind === 'image' ? LIMITS.flyerBytes : LIMITS.reelBytes) ? tooLarge() : null,
+      chunk,
+    );
   }
 }
 
@@ -53,7 +60,10 @@ export async function receiveFile<Kept>(
     _handleFile(_request, { stream }, done) {
       // Piped apart, since destroying the form's own stream would cut the connection before the answer.
       stream.on('error', (error) => inspector.destroy(error)).pipe(inspector);
-      written = pipeline(inspector, createWriteStream(path, { flush: true })).then(() => done(null, {}), done);
+      written = pipeline(inspector, createWriteStream(path, { flush: true })).then(
+        () => done(null, {}),
+        done,
+      );
     },
     _removeFile: (_request, _file, done) => done(null),
   };

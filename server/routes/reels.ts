@@ -19,7 +19,8 @@ function sendVideo(response: Response, path: string): Promise<void> {
 export const reelRoutes: Handlers<typeof reelEndpoints> = {
   listReels: reads(listReels),
   getReel: reads(getReel),
-  playReel: async ({ services, response }, link) => sendVideo(response, await linkedVideo(reading(services), link)),
+  playReel: async ({ services, response }, link) =>
+    sendVideo(response, await linkedVideo(reading(services), link)),
   postReel: writes(postReel),
   updateReel: writes(updateReel),
   removeReel: writes(removeReel),

@@ -27,25 +27,33 @@ export const scheduleScreens: Screens<ScheduleRoutes> = {
     title: 'Reels',
     path: 'staff/reels',
     staffOnly: true,
-    component: lazy(async () => ({ default: (await import('@/app/staff/reels/ManageReelsScreen')).ManageReelsScreen })),
+    component: lazy(async () => ({
+      default: (await import('@/app/staff/reels/ManageReelsScreen')).ManageReelsScreen,
+    })),
   },
   StaffReelUpload: {
     title: 'Upload a reel',
     path: 'staff/reels/upload',
     staffOnly: true,
-    component: lazy(async () => ({ default: (await import('@/app/staff/reels/UploadReelScreen')).UploadReelScreen })),
+    component: lazy(async () => ({
+      default: (await import('@/app/staff/reels/UploadReelScreen')).UploadReelScreen,
+    })),
   },
   StaffGames: {
     title: 'Events',
     path: 'staff/games',
     staffOnly: true,
-    component: lazy(async () => ({ default: (await import('@/app/staff/games/EventPickerScreen')).EventPickerScreen })),
+    component: lazy(async () => ({
+      default: (await import('@/app/staff/games/EventPickerScreen')).EventPickerScreen,
+    })),
   },
   StaffEventGames: {
     title: 'Games',
     path: 'staff/games/:tournamentId',
     staffOnly: true,
-    component: lazy(async () => ({ default: (await import('@/app/staff/games/EventGamesScreen')).EventGamesScreen })),
+    component: lazy(async () => ({
+      default: (await import('@/app/staff/games/EventGamesScreen')).EventGamesScreen,
+    })),
   },
   StaffGame: {
     title: 'Game',

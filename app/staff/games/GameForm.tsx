@@ -61,7 +61,10 @@ export function GameForm({ tournament, divisionId, game, onSaved }: Props): Reac
       <Loaded query={teams}>
         {(registered) =>
           registered.length < 2 ? (
-            <Notice kind="waiting" message="A game needs two registered teams, and this division has fewer." />
+            <Notice
+              kind="waiting"
+              message="A game needs two registered teams, and this division has fewer."
+            />
           ) : (
             SIDES.map(({ name, label }) => (
               <ChipRow

@@ -28,7 +28,11 @@ export function ManageReelsScreen({ navigation }: ScreenProps<'StaffReels'>): Re
           <Card>
             <ReelLine reel={reel} />
             <Row gap="lg">
-              <TextButton label="Edit" accessibilityLabel={`Edit ${reel.title}`} onPress={() => setEditing(reel)} />
+              <TextButton
+                label="Edit"
+                accessibilityLabel={`Edit ${reel.title}`}
+                onPress={() => setEditing(reel)}
+              />
               <TextButton
                 tone="bad"
                 label="Remove"
