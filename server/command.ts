@@ -1,49 +1,48 @@
 import { config as loadEnvFile } from 'dotenv';
-import { join } from 'node:path';
-import { reading, type Services } from './actions/context';
-import { needsSetup } from './actions/people';
-import { readSettings, StartupError } from './config/settings';
-import { demoSettings, demoWelcome, seedDemo } from './demo';
-import { serve } from './serve';
-import { openServices } from './services';
+import { version } from '../package.json';
+import { backupCommand } from './commands/backup';
+import { demoCommand } from './commands/demo';
+import { explainFailure } from './commands/explainFailure';
+import { resetCodeCommand } from './commands/resetCode';
+import { restoreCommand } from './commands/restore';
+import { serveCommand } from './commands/serve';
+import { StartupError } from './config/settings';
 
-const WEB_FOLDER = join(__dirname, '../web');
+const USAGE = `Usage: tipoff COMMAND
 
-/** Serves until the process is told to stop. Gives the address that links start with. */
-async function listen(services: Services): Promise<string> {
-  const { url, stop } = await serve(services, WEB_FOLDER);
-  for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => void stop());
-  const origin = services.settings.publicUrl ?? url;
-  console.log(`Tipoff is at ${origin}/app/`);
-  return origin;
-}
+  demo               Serve a made-up facility, afresh, from a folder of its own
+  serve              Serve your facility
+  backup [FOLDER]    Back up the database and media, also while serving
+  restore [BACKUP]   Go back to a backup, keeping the current data; alone, list the backups
+  reset-code EMAIL   Issue a one-time password reset code
 
-const COMMANDS: Record<string, () => Promise<void>> = {
-  async serve() {
-    const services = await openServices(readSettings(process.env));
-    const origin = await listen(services);
-    if (await needsSetup(reading(services))) {
-      console.log(
-        `To become the first staff member, open ${origin}/app/setup/${encodeURIComponent(services.setupCode)}`,
-      );
-    }
-  },
-  async demo() {
-    const services = await openServices(demoSettings(process.env));
-    await seedDemo(services);
-    await listen(services);
-    console.log(demoWelcome());
-  },
-};
+Settings come from the environment, or from .env in the current folder:
+PORT, HOST, PUBLIC_URL, TRUST_PROXY, DATA_DIR, DATABASE_URL, PAYMENTS, SETUP_CODE`;
 
-async function main([name = '']: string[]): Promise<void> {
+const COMMANDS = new Map<string, (word?: string) => Promise<void>>([
+  ['demo', demoCommand],
+  ['serve', serveCommand],
+  ['backup', backupCommand],
+  ['restore', restoreCommand],
+  ['reset-code', resetCodeCommand],
+]);
+
+async function main(words: string[]): Promise<void> {
+  if (words.some((word) => ['help', '--help', '-h'].includes(word))) return console.log(USAGE);
+  const [name = '', ...rest] = words;
+  if (name === '--version') return console.log(version);
+  const command = COMMANDS.get(name);
+  if (!command || rest.length > command.length || rest[0]?.startsWith('-')) throw new StartupError(USAGE);
   loadEnvFile({ quiet: true });
-  const command = COMMANDS[name];
-  if (!command) throw new StartupError(`Usage: tipoff ${Object.keys(COMMANDS).join(' | ')}`);
-  await command();
+  await command(rest[0]);
 }
+
+// The data is for the server's own user alone.
+process.umask(0o077);
+// A log on a full disk, or a closed terminal, must not stop the server.
+process.stdout.on('error', () => undefined);
 
 main(process.argv.slice(2)).catch((error: unknown) => {
-  console.error(error instanceof StartupError ? error.message : error);
+  console.error(explainFailure(error) ?? error);
   process.exit(1);
 });

@@ -1,25 +1,24 @@
 import { mkdirSync } from 'node:fs';
-import { pino } from 'pino';
 import type { Services } from './actions/context';
+import { keepsOwnBackups, takeBackup } from './adapters/backups';
 import { openMediaStore } from './adapters/mediaStore';
 import { paymentProviders } from './adapters/paymentProviders';
 import { newCode } from './adapters/secrets';
 import { createSockets } from './adapters/sockets';
 import { openDatabase } from './config/database';
+import { createLog } from './config/log';
 import type { Settings } from './config/settings';
-import { migrate } from './migrations';
+import { migrate, schemaState } from './migrations';
 import { createWriter } from './models/writer';
 
-/** Opens the facility's data, migrated to this version. Close it with `db.destroy()`. */
-export async function openServices(
+/** Opens the facility's data as it is. Close it with `db.destroy()`. */
+export async function connectServices(
   settings: Settings,
   clock: () => number = () => Date.now(),
 ): Promise<Services> {
   mkdirSync(settings.dataDir, { recursive: true, mode: 0o700 });
-  // PostgreSQL puts the values of a refused row in `detail`.
-  const log = pino({ base: null, redact: ['err.detail', 'err.where'] });
-  const db = openDatabase(settings, log);
-  await migrate(db);
+  const log = createLog();
+  const db = await openDatabase(settings, log);
   return {
     settings,
     clock,
@@ -32,4 +31,16 @@ export async function openServices(
     setupCode: settings.setupCode ?? newCode(20),
     revisions: new Map(),
   };
+}
+
+/** Opens the facility's data, migrated to this version. */
+export async function openServices(settings: Settings, clock?: () => number): Promise<Services> {
+  const services = await connectServices(settings, clock);
+  const state = await schemaState(services.db);
+  if (state === 'older' && keepsOwnBackups(settings)) {
+    const backup = await takeBackup(settings.dataDir, 'before-upgrade', services.clock());
+    services.log.info({ backup }, 'backed up before upgrading the database');
+  }
+  if (state !== 'current') await migrate(services.db);
+  return services;
 }

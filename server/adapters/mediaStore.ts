@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { existsSync, mkdirSync } from 'node:fs';
 import { readdir, rename, rm, stat, writeFile } from 'node:fs/promises';
 import { basename, join } from 'node:path';
+import { MEDIA_FOLDER } from '../config/settings';
 import type { VideoKind } from './fileKind';
 
 const FLYER_URL = /^\/media\/([\da-f-]{36}\.webp)$/;
@@ -38,7 +39,7 @@ async function reencode(path: string): Promise<Buffer | null> {
 }
 
 export function openMediaStore(dataDir: string): MediaStore {
-  const folder = join(dataDir, 'media');
+  const folder = join(dataDir, MEDIA_FOLDER);
   const incomingFolder = join(dataDir, 'incoming');
   for (const path of [folder, incomingFolder]) mkdirSync(path, { recursive: true });
   const pathOf =

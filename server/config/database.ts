@@ -4,7 +4,7 @@ import { LRUCache } from 'lru-cache';
 import pg from 'pg';
 import type { Logger } from 'pino';
 import type { Db } from '../models/tables';
-import type { Settings } from './settings';
+import { type Settings, StartupError } from './settings';
 
 function sqliteDialect(file: string): Dialect {
   const sqlite = new Sqlite(file);
@@ -22,22 +22,34 @@ function sqliteDialect(file: string): Dialect {
     // Locking at once makes a write wait for a command run beside the server, where it would fail midway.
     memoMethod: (sql) => sqlite.prepare(sql === 'begin' ? 'begin immediate' : sql),
   });
-  return new SqliteDialect({
-    database: { prepare: (sql) => statements.memo(sql), close: () => sqlite.close() },
-  });
+  // On a full disk SQLite rolls back by itself, and the error of a second rollback would hide that cause.
+  const prepare = (sql: string): Sqlite.Statement =>
+    statements.memo(sql === 'rollback' && !sqlite.inTransaction ? 'select 1' : sql);
+  return new SqliteDialect({ database: { prepare, close: () => sqlite.close() } });
 }
 
-function postgresDialect(connectionString: string, log: Logger): Dialect {
+async function postgresDialect(connectionString: string, log: Logger): Promise<Dialect> {
   pg.types.setTypeParser(pg.types.builtins.INT8, Number);
-  const pool = new pg.Pool({ connectionString, connectionTimeoutMillis: 5000 });
+  const pool = new pg.Pool({
+    connectionString,
+    connectionTimeoutMillis: 5000,
+    keepAlive: true,
+    keepAliveInitialDelayMillis: 10_000,
+  });
   // A connection that drops would otherwise end the process. The pool replaces it.
   pool.on('error', () => log.warn('lost an idle database connection'));
   pool.on('connect', (client) => client.on('error', () => log.warn('lost a database connection')));
+  try {
+    await pool.query('select 1');
+  } catch (error) {
+    const { message, code } = error as NodeJS.ErrnoException;
+    throw new StartupError(`Cannot reach the database in DATABASE_URL: ${message || code}`);
+  }
   return new PostgresDialect({ pool });
 }
 
-export function openDatabase({ database }: Settings, log: Logger): Db {
+export async function openDatabase({ database }: Settings, log: Logger): Promise<Db> {
   return new Kysely({
-    dialect: 'url' in database ? postgresDialect(database.url, log) : sqliteDialect(database.file),
+    dialect: 'url' in database ? await postgresDialect(database.url, log) : sqliteDialect(database.file),
   });
 }

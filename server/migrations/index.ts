@@ -1,4 +1,5 @@
 import { type Migration, Migrator, sql } from 'kysely';
+import { StartupError } from '../config/settings';
 import { isPostgres } from '../models/queries';
 import type { Db } from '../models/tables';
 import * as core from './001-core';
@@ -15,6 +16,21 @@ const MIGRATIONS: Record<string, Migration> = {
   '004-inquiries': inquiries,
   '005-desk': desk,
 };
+
+export function refuseNewerSchema(appliedMigrations: string[]): void {
+  if (appliedMigrations.every((name) => name in MIGRATIONS)) return;
+  throw new StartupError(
+    'This database was made by a newer version of Tipoff. Install that version, or restore a backup from before the upgrade.',
+  );
+}
+
+export async function schemaState(db: Db): Promise<'empty' | 'older' | 'current'> {
+  const tables = await db.introspection.getTables({ withInternalKyselyTables: true });
+  if (!tables.some(({ name }) => name === 'kysely_migration')) return 'empty';
+  const { rows } = await sql<{ name: string }>`select name from kysely_migration`.execute(db);
+  refuseNewerSchema(rows.map(({ name }) => name));
+  return rows.length < Object.keys(MIGRATIONS).length ? 'older' : 'current';
+}
 
 async function runMigrations(db: Db): Promise<void> {
   const { error } = await new Migrator({

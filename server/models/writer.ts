@@ -1,4 +1,5 @@
 import { CompiledQuery } from 'kysely';
+import { isOutage } from './outage';
 import { isPostgres } from './queries';
 import type { Db } from './tables';
 
@@ -29,6 +30,7 @@ async function commitBatch(db: Db, jobs: Job[]): Promise<(() => void)[]> {
       try {
         answers.push(await job.run(handle));
       } catch (error) {
+        if (isOutage(error)) throw error;
         await handle.executeQuery(UNDO);
         answers.push(() => job.reject(error));
       }

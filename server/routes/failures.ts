@@ -2,6 +2,7 @@ import type { ErrorRequestHandler } from 'express';
 import type { Logger } from 'pino';
 import { LIMITS } from '../../domain/limits';
 import { notFound, Refusal } from '../actions/refusal';
+import { isOutage } from '../models/outage';
 import { WriteFailure } from '../models/writer';
 
 function toRefusal(error: unknown): Refusal {
@@ -17,10 +18,10 @@ function toRefusal(error: unknown): Refusal {
   if (status === 404) return notFound('page');
   if (status < 500)
     return new Refusal(400, { code: 'unreadable', message: "We couldn't read that request." });
-  if (error instanceof WriteFailure) {
+  if (error instanceof WriteFailure || isOutage(error)) {
     return new Refusal(503, {
       code: 'unavailable',
-      message: "We can't save right now. Try again in a minute.",
+      message: "We can't load or save right now. Try again in a minute.",
     });
   }
   return new Refusal(500, { code: 'server_error', message: 'Something went wrong on our side. Try again.' });

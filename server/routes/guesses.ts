@@ -1,3 +1,4 @@
+import { ipKeyGenerator } from 'express-rate-limit';
 import { LRUCache } from 'lru-cache';
 import { LIMITS } from '../../domain/limits';
 import { MINUTE } from '../../domain/rules/facilityTime';
@@ -29,7 +30,8 @@ export function limitGuesses<Result>(
   account: string,
   attempt: () => Promise<Result>,
 ): Promise<Result> {
-  const guesser = guessers(services).memo(`${request.ip} ${account}`);
+  // One home has a whole block of IPv6 addresses, which this counts as one.
+  const guesser = guessers(services).memo(`${ipKeyGenerator(request.ip ?? '')} ${account}`);
 
   const result = guesser.turn.then(() => {
     guesser.wrongAt = guesser.wrongAt.filter((at) => at > services.clock() - WINDOW_MINUTES * MINUTE);

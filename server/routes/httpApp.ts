@@ -1,5 +1,5 @@
 import cors from 'cors';
-import express, { type Express } from 'express';
+import express, { type Express, type RequestHandler } from 'express';
 import helmet from 'helmet';
 import type { Services } from '../actions/context';
 import { notFound } from '../actions/refusal';
@@ -8,7 +8,21 @@ import { answerFailures } from './failures';
 import { serveFlyer } from './media';
 import { webAppRouter } from './webApp';
 
+const HEADERS = new Map([
+  ['X-Content-Type-Options', 'nosniff'],
+  ['X-Frame-Options', 'SAMEORIGIN'],
+  ['Referrer-Policy', 'no-referrer'],
+  // Browsers heed it only over HTTPS. The facility's other subdomains are not ours to bind.
+  ['Strict-Transport-Security', 'max-age=31536000'],
+]);
+
+const basicHeaders: RequestHandler = (_request, response, next) => {
+  response.setHeaders(HEADERS);
+  next();
+};
+
 const pageHeaders = helmet({
+  strictTransportSecurity: false,
   contentSecurityPolicy: {
     directives: {
       scriptSrc: ["'self'", "'wasm-unsafe-eval'"],
@@ -22,9 +36,12 @@ const pageHeaders = helmet({
 });
 
 export function createHttpApp(services: Services, webFolder: string): Express {
-  const app = express().disable('x-powered-by').disable('etag');
+  const app = express()
+    .disable('x-powered-by')
+    .disable('etag')
+    .set('trust proxy', services.settings.trustedProxies);
   // Sign-in is by bearer token and never by cookie, so another origin gains nothing by calling.
-  app.use(cors({ maxAge: 7200 }), helmet.xContentTypeOptions());
+  app.use(cors({ maxAge: 7200 }), basicHeaders);
   for (const [path, router] of contractRouters(services)) app.use(path, router);
   app.get('/media/:name', serveFlyer(services));
   app.use('/app', pageHeaders, webAppRouter(webFolder));

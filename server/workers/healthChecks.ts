@@ -1,11 +1,14 @@
 import { rm, statfs, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
+import { HOUR } from '../../domain/rules/facilityTime';
 import { perServer, type Services, transact } from '../actions/context';
 import { type HealthResult, recordHealth } from '../actions/healthLog';
+import { keepsOwnBackups, listBackups } from '../adapters/backups';
 import { staffIds } from '../models/users';
 
 const GB = 1024 ** 3;
 const LEAST_FREE_GB = 1;
+const OLDEST_BACKUP_HOURS = 26;
 const MOST_UNRECORDED = 300;
 
 type Finding = Pick<HealthResult, 'status' | 'detail'>;
@@ -48,6 +51,20 @@ const CHECKS: Check[] = [
       return free >= LEAST_FREE_GB
         ? { status: 'ok', detail: `${free} GB free.` }
         : { status: 'fail', detail: `Only ${free} GB is free. Delete old reels or add space.` };
+    },
+  },
+  {
+    name: 'Backup',
+    trouble: 'The backups cannot be read',
+    async run({ settings, clock }) {
+      if (!keepsOwnBackups(settings)) return undefined;
+      const last = (await listBackups(settings.dataDir)).find(({ kind }) => kind === 'daily');
+      if (!last) return { status: 'fail', detail: 'There is no daily backup. The server log says why.' };
+      const hours = Math.floor((clock() - last.at) / HOUR);
+      const age = `The last daily backup is ${hours}h old.`;
+      return hours < OLDEST_BACKUP_HOURS
+        ? { status: 'ok', detail: age }
+        : { status: 'fail', detail: `${age} The server log says why.` };
     },
   },
 ];

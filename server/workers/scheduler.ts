@@ -3,6 +3,7 @@ import { type Services, transact } from '../actions/context';
 import { expireOverdue } from '../actions/expiry';
 import { resurfaceQuietLeads } from '../actions/inquiries';
 import { forgetLapsedSignIns } from '../actions/signIns';
+import { takeDailyBackup } from './dailyBackup';
 import { runHealthChecks } from './healthChecks';
 import { sweepUploads } from './sweepUploads';
 
@@ -11,6 +12,7 @@ const JOBS: Record<string, (services: Services) => Promise<void>> = {
   expiry: (services) => transact(services, expireOverdue),
   quietLeads: (services) => transact(services, resurfaceQuietLeads),
   signIns: (services) => transact(services, forgetLapsedSignIns),
+  backup: takeDailyBackup,
   health: runHealthChecks,
   uploads: sweepUploads,
 };
