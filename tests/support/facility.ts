@@ -34,12 +34,14 @@ interface Options {
   /** Where the clock starts. It runs on from there, unless `frozen`. */
   now?: number | string;
   frozen?: boolean;
+  /** Keeps SQLite in a file, as a real facility does, for timings. */
+  onDisk?: boolean;
   /** Settings, as in the environment. Payments are `sandbox` unless given. */
   env?: Record<string, string>;
 }
 
 /** The real server on an empty database, with a clock that a test can move. All people in it are made up. */
-export async function startFacility({ now = Date.now(), frozen = false, env }: Options = {}) {
+export async function startFacility({ now = Date.now(), frozen = false, onDisk, env }: Options = {}) {
   const elapsed = () => (frozen ? 0 : Date.now());
   let offset = new Date(now).getTime() - elapsed();
   const clock = {
@@ -52,7 +54,7 @@ export async function startFacility({ now = Date.now(), frozen = false, env }: O
   const dataDir = mkdtempSync(join(tmpdir(), 'tipoff-test-'));
   const { database, drop } = await emptyDatabase();
   const settings = readSettings({ PORT: '0', DATA_DIR: dataDir, PAYMENTS: 'sandbox', SETUP_CODE, ...env });
-  const services = await openServices({ ...settings, database }, clock.now);
+  const services = await openServices(onDisk ? settings : { ...settings, database }, clock.now);
   const server = await serve(services, join(__dirname, '../../dist/web'));
   let memberCount = 0;
   let firstStaff: Promise<Member> | undefined;

@@ -2,7 +2,7 @@ import { NotificationFeedbackType, notificationAsync } from 'expo-haptics';
 import { type ReactElement, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
-import { Stack } from '@/components/ui/Stack';
+import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { useAnnouncement } from '@/components/ui/useAnnouncement';
 import { colors } from '@/constants/colors';
@@ -62,32 +62,30 @@ export function ScanBanner({ verdict }: { verdict: Verdict | null }): ReactEleme
 
   return (
     <View role="status" aria-label="Scan result" style={[styles.banner, { backgroundColor: fill }]}>
-      <Icon name={icon} size="xl" tone="inverse" />
-      <Stack grow gap="none">
+      <Row wrap={false}>
+        <Icon name={icon} size="xl" tone="inverse" />
         <Text variant="title" level={false} tone="inverse">
           {title}
         </Text>
-        {name ? (
-          <Text variant="leadStrong" tone="inverse">
-            {name}
-          </Text>
-        ) : null}
-        {line ? (
-          <Text variant="small" tone="inverse">
-            {line}
-          </Text>
-        ) : null}
-      </Stack>
+      </Row>
+      {name ? (
+        <Text variant="leadStrong" tone="inverse">
+          {name}
+        </Text>
+      ) : null}
+      {line ? (
+        <Text variant="small" tone="inverse">
+          {line}
+        </Text>
+      ) : null}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   banner: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.md,
-    minHeight: 108,
+    justifyContent: 'center',
+    minHeight: 114,
     padding: space.md,
     borderRadius: radii.card,
   },
