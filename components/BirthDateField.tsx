@@ -1,5 +1,5 @@
 import { type ReactElement, useRef } from 'react';
-import { StyleSheet, type TextInput, useWindowDimensions, View } from 'react-native';
+import { Platform, StyleSheet, type TextInput, useWindowDimensions, View } from 'react-native';
 import { sizes, space } from '@/constants/space';
 import {
   type BirthDateBox,
@@ -22,6 +22,8 @@ const BOXES = [
   { box: 'day', label: 'Day', placeholder: 'DD', next: 'year' },
   { box: 'year', label: 'Year', placeholder: 'YYYY', next: null },
 ] as const;
+// Browsers and phones name the same hint differently.
+const AUTOFILL = Platform.OS === 'web' ? 'bday' : 'birthdate';
 const ONE_ROW_FROM = 220;
 
 interface Props {
@@ -75,7 +77,7 @@ export function BirthDateField({
               invalid={Boolean(error) && ('dob' in reading || reading.box === box)}
               accessibilityHint={error ?? undefined}
               autoFocus={autoFocus && box === 'month'}
-              autoComplete={own ? `birthdate-${box}` : 'off'}
+              autoComplete={own ? (`${AUTOFILL}-${box}` as 'birthdate-day') : 'off'}
               autoCorrect={false}
               inputMode="numeric"
               enterKeyHint={next ? 'next' : 'done'}
