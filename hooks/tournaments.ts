@@ -1,10 +1,24 @@
 import type { Tournament } from '@/domain/contract/tournaments';
-import { type PagedRead, type Read, usePagedRead, useRead } from './query';
+import { type PagedRead, type Read, usePagedRead, useRead, useWrite, type Write } from './query';
 
-export function useTournaments(when: 'upcoming' | 'finished'): PagedRead<Tournament> {
+const CHANGED = ['tournaments', 'teams', 'registrations', 'schedule'] as const;
+
+export function useTournaments(when: 'upcoming' | 'finished' = 'upcoming'): PagedRead<Tournament> {
   return usePagedRead('tournaments', 'listTournaments', { when });
 }
 
 export function useTournament(id: string): Read<'getTournament'> {
   return useRead('tournaments', 'getTournament', { id });
+}
+
+export function useCreateTournament(): Write<'createTournament'> {
+  return useWrite('createTournament', CHANGED);
+}
+
+export function useUpdateTournament(): Write<'updateTournament'> {
+  return useWrite('updateTournament', CHANGED);
+}
+
+export function useDeleteTournament(): Write<'deleteTournament'> {
+  return useWrite('deleteTournament', CHANGED);
 }

@@ -1,0 +1,25 @@
+import { useMutation, type UseMutationResult, useQueryClient } from '@tanstack/react-query';
+import type { ItemType, OwnPayment, PaymentOutcome } from '@/domain/contract/payments';
+import type { ApiError } from '@/services/ApiError';
+import { refreshTopics } from '@/services/cache';
+import { pay, type WayToPay } from '@/services/pay';
+import { type PagedRead, usePagedRead } from './query';
+
+export interface Charge {
+  itemType: ItemType;
+  itemId: string;
+  way: WayToPay;
+}
+
+export function usePayments(): PagedRead<OwnPayment> {
+  return usePagedRead('payments', 'listPayments', {});
+}
+
+export function usePay(): UseMutationResult<PaymentOutcome, ApiError, Charge> {
+  const cache = useQueryClient();
+  return useMutation({
+    mutationFn: ({ itemType, itemId, way }: Charge) => pay(itemType, itemId, way),
+    onSettled: () =>
+      void refreshTopics(cache, ['payments', 'registrations', 'bookings', 'teams', 'schedule']),
+  });
+}
