@@ -1,4 +1,5 @@
 import { build } from 'esbuild';
+import { copyFileSync } from 'node:fs';
 
 await build({
   entryPoints: { tipoff: 'server/command.ts' },
@@ -9,3 +10,5 @@ await build({
   packages: 'external',
   banner: { js: '#!/usr/bin/env node' },
 });
+
+copyFileSync('server/demo/sample-reel.mp4', 'dist/server/sample-reel.mp4');

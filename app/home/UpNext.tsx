@@ -20,8 +20,8 @@ function timeOf({ startAt, endAt }: Fixture): string {
 
 export function UpNext(): ReactElement {
   const navigation = useNavigation();
-  const open = ({ kind }: Fixture): void =>
-    kind === 'game' ? navigation.navigate('Tabs', { screen: 'Schedule' }) : navigation.navigate('Bookings');
+  const open = ({ kind, id }: Fixture): void =>
+    kind === 'game' ? navigation.navigate('Tabs', { screen: 'Schedule' }) : navigation.navigate('Booking', { bookingId: id });
   return (
     <Stack>
       <SectionTitle title="Up next" />

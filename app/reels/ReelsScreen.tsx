@@ -9,11 +9,17 @@ import { Tappable } from '@/components/ui/Tappable';
 import { TextButton } from '@/components/ui/TextButton';
 import { colors } from '@/constants/colors';
 import { radii } from '@/constants/space';
+import type { Reel } from '@/domain/contract/reels';
+import { LIMITS } from '@/domain/limits';
 import { useReels } from '@/hooks/reels';
 import { ReelLine } from './ReelLine';
 import { ReelPlayer, VIDEO_SHAPE } from './ReelPlayer';
 
-export function ReelsScreen({ navigation }: ScreenProps<'Reels'>): ReactElement {
+function removalSubject({ title }: Reel): string {
+  return Array.from(`Please remove the reel: ${title}`).slice(0, LIMITS.name).join('');
+}
+
+export default function ReelsScreen({ navigation }: ScreenProps<'Reels'>): ReactElement {
   const [playingId, setPlayingId] = useState<string | null>(null);
   // The screen stays mounted under the next one, and would play on.
   useEffect(() => navigation.addListener('blur', () => setPlayingId(null)), [navigation]);
@@ -43,7 +49,7 @@ export function ReelsScreen({ navigation }: ScreenProps<'Reels'>): ReactElement 
             <TextButton
               label="Ask us to remove this"
               accessibilityLabel={`Ask us to remove this: ${reel.title}`}
-              onPress={() => navigation.navigate('Inquiries')}
+              onPress={() => navigation.navigate('Inquiries', { subject: removalSubject(reel) })}
             />
           </Row>
         </Card>

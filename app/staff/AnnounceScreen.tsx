@@ -1,4 +1,5 @@
 import { type ReactElement, useState } from 'react';
+import { DiscardGuard } from '@/components/DiscardGuard';
 import { Page } from '@/components/Page';
 import { Button } from '@/components/ui/Button';
 import { Field } from '@/components/ui/Field';
@@ -7,7 +8,7 @@ import { countOf } from '@/domain/rules/text';
 import { useAnnounce } from '@/hooks/notifications';
 import { useForm } from '@/hooks/useForm';
 
-export function AnnounceScreen(): ReactElement {
+export default function AnnounceScreen(): ReactElement {
   const [sent, setSent] = useState<string | null>(null);
   const form = useForm(
     useAnnounce(),
@@ -45,6 +46,7 @@ export function AnnounceScreen(): ReactElement {
         editable={!form.busy}
         {...form.field('body')}
       />
+      <DiscardGuard unsaved={form.unsaved} />
     </Page>
   );
 }

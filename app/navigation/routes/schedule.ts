@@ -1,6 +1,5 @@
 import { lazy } from 'react';
 import { NotificationsScreen } from '@/app/notifications/NotificationsScreen';
-import { ReelsScreen } from '@/app/reels/ReelsScreen';
 import type { Screens } from '../types';
 
 export type ScheduleRoutes = {
@@ -16,49 +15,41 @@ export type ScheduleRoutes = {
 
 export const scheduleScreens: Screens<ScheduleRoutes> = {
   Notifications: { title: 'Notifications', path: 'notifications', component: NotificationsScreen },
-  Reels: { title: 'Reels', path: 'reels', component: ReelsScreen },
+  Reels: { title: 'Reels', path: 'reels', component: lazy(() => import('@/app/reels/ReelsScreen')) },
   StaffAnnounce: {
     title: 'Announcements',
     path: 'staff/announcements',
     staffOnly: true,
-    component: lazy(async () => ({ default: (await import('@/app/staff/AnnounceScreen')).AnnounceScreen })),
+    component: lazy(() => import('@/app/staff/AnnounceScreen')),
   },
   StaffReels: {
     title: 'Reels',
     path: 'staff/reels',
     staffOnly: true,
-    component: lazy(async () => ({
-      default: (await import('@/app/staff/reels/ManageReelsScreen')).ManageReelsScreen,
-    })),
+    component: lazy(() => import('@/app/staff/reels/ManageReelsScreen')),
   },
   StaffReelUpload: {
     title: 'Upload a reel',
     path: 'staff/reels/upload',
     staffOnly: true,
-    component: lazy(async () => ({
-      default: (await import('@/app/staff/reels/UploadReelScreen')).UploadReelScreen,
-    })),
+    component: lazy(() => import('@/app/staff/reels/UploadReelScreen')),
   },
   StaffGames: {
     title: 'Events',
     path: 'staff/games',
     staffOnly: true,
-    component: lazy(async () => ({
-      default: (await import('@/app/staff/games/EventPickerScreen')).EventPickerScreen,
-    })),
+    component: lazy(() => import('@/app/staff/games/EventPickerScreen')),
   },
   StaffEventGames: {
     title: 'Games',
     path: 'staff/games/:tournamentId',
     staffOnly: true,
-    component: lazy(async () => ({
-      default: (await import('@/app/staff/games/EventGamesScreen')).EventGamesScreen,
-    })),
+    component: lazy(() => import('@/app/staff/games/EventGamesScreen')),
   },
   StaffGame: {
     title: 'Game',
     path: 'staff/games/:tournamentId/:divisionId',
     staffOnly: true,
-    component: lazy(async () => ({ default: (await import('@/app/staff/games/GameScreen')).GameScreen })),
+    component: lazy(() => import('@/app/staff/games/GameScreen')),
   },
 };

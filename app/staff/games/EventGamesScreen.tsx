@@ -17,7 +17,7 @@ import { GameCard } from './GameCard';
 
 type Props = ScreenProps<'StaffEventGames'>;
 
-export function EventGamesScreen({ route, navigation }: Props): ReactElement {
+export default function EventGamesScreen({ route, navigation }: Props): ReactElement {
   const query = useTournament(route.params.tournamentId);
   const [chosenId, setChosenId] = useState<string>();
   const tournament = query.data;

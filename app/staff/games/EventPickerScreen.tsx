@@ -5,7 +5,7 @@ import { DateCard } from '@/components/ui/DateCard';
 import { formatDayRange } from '@/domain/rules/calendar';
 import { useTournaments } from '@/hooks/tournaments';
 
-export function EventPickerScreen({ navigation }: ScreenProps<'StaffGames'>): ReactElement {
+export default function EventPickerScreen({ navigation }: ScreenProps<'StaffGames'>): ReactElement {
   return (
     <PagedList
       title="Games"

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { DiscardGuard } from '@/components/DiscardGuard';
 import { Loaded } from '@/components/Loaded';
 import { Button } from '@/components/ui/Button';
 import { ChipRow } from '@/components/ui/ChipRow';
@@ -105,6 +106,7 @@ export function GameForm({ tournament, divisionId, game, onSaved }: Props): Reac
       />
       <Notice kind="error" message={form.message} />
       <Button label="Save game" busyLabel="Saving" busy={form.busy} onPress={form.submit} />
+      <DiscardGuard unsaved={form.unsaved} />
     </>
   );
 }

@@ -10,7 +10,7 @@ import { useGame, useGameWrite } from '@/hooks/games';
 import { useTournament } from '@/hooks/tournaments';
 import { GameForm } from './GameForm';
 
-export function GameScreen({ route, navigation }: ScreenProps<'StaffGame'>): ReactElement {
+export default function GameScreen({ route, navigation }: ScreenProps<'StaffGame'>): ReactElement {
   const { tournamentId, divisionId, gameId } = route.params;
   const query = useTournament(tournamentId);
   const division = query.data?.divisions.find(({ id }) => id === divisionId);

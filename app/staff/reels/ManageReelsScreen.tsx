@@ -12,7 +12,7 @@ import { useReels, useReelWrite } from '@/hooks/reels';
 import { useForm } from '@/hooks/useForm';
 import { ReelFields } from './ReelFields';
 
-export function ManageReelsScreen({ navigation }: ScreenProps<'StaffReels'>): ReactElement {
+export default function ManageReelsScreen({ navigation }: ScreenProps<'StaffReels'>): ReactElement {
   const [editing, setEditing] = useState<Reel | null>(null);
   const [removing, setRemoving] = useState<Reel | null>(null);
   return (

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import type { ScreenProps } from '@/app/navigation/types';
+import { DiscardGuard } from '@/components/DiscardGuard';
 import { Page } from '@/components/Page';
 import { Button } from '@/components/ui/Button';
 import { FieldError } from '@/components/ui/FieldError';
@@ -14,7 +15,7 @@ import { ReelFields, type ReelValues } from './ReelFields';
 
 const BLANK: ReelValues = { title: '', eventId: null };
 
-export function UploadReelScreen({ navigation }: ScreenProps<'StaffReelUpload'>): ReactElement {
+export default function UploadReelScreen({ navigation }: ScreenProps<'StaffReelUpload'>): ReactElement {
   const video = useMediaUpload('reel');
   const post = useReelWrite('postReel');
   const form = useForm(
@@ -68,6 +69,7 @@ export function UploadReelScreen({ navigation }: ScreenProps<'StaffReelUpload'>)
         )}
       </Stack>
       <ReelFields form={form} />
+      <DiscardGuard unsaved={form.unsaved} />
     </Page>
   );
 }

@@ -1,0 +1,1 @@
+export const DEVICE_ZONES = ['America/Phoenix', 'America/New_York', 'Pacific/Auckland'];
