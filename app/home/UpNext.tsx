@@ -21,7 +21,9 @@ function timeOf({ startAt, endAt }: Fixture): string {
 export function UpNext(): ReactElement {
   const navigation = useNavigation();
   const open = ({ kind, id }: Fixture): void =>
-    kind === 'game' ? navigation.navigate('Tabs', { screen: 'Schedule' }) : navigation.navigate('Booking', { bookingId: id });
+    kind === 'game'
+      ? navigation.navigate('Tabs', { screen: 'Schedule' })
+      : navigation.navigate('Booking', { bookingId: id });
   return (
     <Stack>
       <SectionTitle title="Up next" />

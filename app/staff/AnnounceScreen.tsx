@@ -1,5 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { DiscardGuard } from '@/components/DiscardGuard';
+import { MessageField } from '@/components/MessageField';
 import { Page } from '@/components/Page';
 import { Button } from '@/components/ui/Button';
 import { Field } from '@/components/ui/Field';
@@ -39,10 +40,9 @@ export default function AnnounceScreen(): ReactElement {
       }
     >
       <Field label="Title" editable={!form.busy} {...form.field('title')} />
-      <Field
+      <MessageField
         label="Message"
         hint="It shows at once in open apps and waits in Notifications for the rest. It cannot be taken back."
-        multiline
         editable={!form.busy}
         {...form.field('body')}
       />

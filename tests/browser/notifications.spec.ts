@@ -6,7 +6,9 @@ import { button, expect, expectSoundScreen, field, shown, signInAs, test } from 
 
 const banner = (page: Page) => page.getByRole('log', { name: 'New notification' });
 const socketJoined = async (page: Page) =>
-  (await page.waitForEvent('websocket')).waitForEvent('framereceived', ({ payload }) => payload.includes('40{'));
+  (await page.waitForEvent('websocket')).waitForEvent('framereceived', ({ payload }) =>
+    payload.includes('40{'),
+  );
 
 test('an announcement reaches an open app', async ({ page, facility, newDevice }) => {
   const parent = await facility.member();

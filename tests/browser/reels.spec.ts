@@ -33,7 +33,9 @@ test('a real MP4 is uploaded, played, retitled and removed', async ({ page, faci
   await expect(shown(page, 'Desert Spring Classic')).toBeVisible();
   await expectSoundScreen(page);
   await button(page, 'Play Buzzer beater').click();
-  await expect.poll(() => page.locator('video').evaluate((video: HTMLVideoElement) => video.currentTime)).toBeGreaterThan(0.5);
+  await expect
+    .poll(() => page.locator('video').evaluate((video: HTMLVideoElement) => video.currentTime))
+    .toBeGreaterThan(0.5);
 
   await button(desk, 'Edit Buzzer beater').click();
   await field(desk, 'Title').fill('Last shot');

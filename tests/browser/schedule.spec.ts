@@ -6,7 +6,9 @@ test('Home shows what is running and next, and leads into registering', async ({
   await addGame('10:00', { timesPosted: false });
   await signInAs(page, coach);
   await expect(button(page, /^Desert Spring Classic.*Running/)).toBeVisible();
-  await expect(button(page, /Heat 10U vs Mesa Storm Time to come · Court 1 · Heat 10U Player 1/)).toBeVisible();
+  await expect(
+    button(page, /Heat 10U vs Mesa Storm Time to come · Court 1 · Heat 10U Player 1/),
+  ).toBeVisible();
   await expectSoundScreen(page);
   await button(page, 'Register a team').click();
   await expect(page).toHaveURL(new RegExp(`/tournaments/${event.id}/register`));
@@ -25,7 +27,8 @@ test('a day of 300 games draws only those near the screen', async ({ page, facil
 test('staff add, post, edit and delete a game', async ({ page, facility }) => {
   const { staff, coach } = await eventWithTeams(facility);
   const membersSee = async () => (await coach.call('getSchedule')).days[0]!.games;
-  const team = (side: string, name: string) => page.getByRole('radiogroup', { name: side }).getByRole('radio', { name });
+  const team = (side: string, name: string) =>
+    page.getByRole('radiogroup', { name: side }).getByRole('radio', { name });
   await signInAs(page, staff, 'staff/games');
   await expect(button(page, /Desert Spring Classic/)).toBeVisible();
   await expectSoundScreen(page);
