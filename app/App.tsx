@@ -1,7 +1,7 @@
 import { hideAsync, preventAutoHideAsync } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { type ReactElement, useEffect, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { enableScreens } from 'react-native-screens';
@@ -16,8 +16,8 @@ import { EntryNavigator } from './navigation/EntryNavigator';
 import { MemberNavigator } from './navigation/MemberNavigator';
 
 void preventAutoHideAsync();
-// On the web this is what takes the tabs that are not showing out of the keyboard's reach.
-enableScreens();
+// This takes the tabs that are not showing out of the keyboard's reach.
+if (Platform.OS === 'web') enableScreens();
 
 const SAVED_STORES = [useSignIn, usePendingLink, useProfileDraft];
 

@@ -1,4 +1,4 @@
-import { useQueryClient } from '@tanstack/react-query';
+import { notifyManager, useQueryClient } from '@tanstack/react-query';
 import type { User } from '@/domain/contract/accounts';
 import { MINUTE } from '@/domain/rules/facilityTime';
 import type { ProfileField } from '@/domain/rules/profile';
@@ -54,6 +54,8 @@ function useStoreMe(): (me: User) => Promise<void> {
   return async (me) => {
     await cache.cancelQueries({ queryKey: ME_KEY });
     cache.setQueryData(ME_KEY, me);
+    // Screens hear of it a tick later, and what follows a save must not act on the old profile.
+    await new Promise<void>((heard) => notifyManager.schedule(heard));
   };
 }
 
