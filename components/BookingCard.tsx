@@ -3,6 +3,7 @@ import type { Booking } from '@/domain/contract/bookings';
 import { BOOKING_NAMES, type BookingStatus } from '@/domain/rules/booking';
 import { facilityDay } from '@/domain/rules/facilityTime';
 import { formatSpan } from '@/domain/rules/timeSpan';
+import { PaymentState } from './PaymentState';
 import { DateCard } from './ui/DateCard';
 import { Row } from './ui/Row';
 import { Status, type StatusProps } from './ui/Status';
@@ -27,7 +28,7 @@ interface Props {
 }
 
 export function BookingCard({ booking, onPress, children }: Props): ReactElement {
-  const { type, forName, slotStart, slotEnd } = booking;
+  const { type, forName, slotStart, slotEnd, payment, expiresAt } = booking;
   return (
     <DateCard
       day={facilityDay(slotStart)}
@@ -37,6 +38,8 @@ export function BookingCard({ booking, onPress, children }: Props): ReactElement
     >
       <Row>
         <Status {...bookingStatus(booking)} />
+        {payment && <PaymentState payment={payment} />}
+        {!payment && expiresAt !== null && <Status kind="waiting" label="Not paid" />}
       </Row>
       {children}
     </DateCard>

@@ -1,13 +1,14 @@
 import { type ReactElement, useState } from 'react';
 import type { ScreenProps } from '@/app/navigation/types';
 import { BookingTypeChips } from '@/components/BookingTypeChips';
+import { DiscardGuard } from '@/components/DiscardGuard';
 import { MessageField } from '@/components/MessageField';
 import { Page } from '@/components/Page';
 import { Button } from '@/components/ui/Button';
 import { ChipRow } from '@/components/ui/ChipRow';
 import { Notice } from '@/components/ui/Notice';
 import { Stack } from '@/components/ui/Stack';
-import type { BookingType } from '@/domain/rules/booking';
+import { type BookingType, SLOT_TAKEN } from '@/domain/rules/booking';
 import { formatMoney } from '@/domain/rules/money';
 import { useBook, useSlots } from '@/hooks/bookings';
 import { useFamily } from '@/hooks/family';
@@ -19,8 +20,9 @@ export function BookScreen({ navigation }: ScreenProps<'Book'>): ReactElement {
   const slots = useSlots({ type, show: 'free' });
   const { data: family } = useFamily();
   const people = family?.children.length ? [...family.children, family.me] : [];
+  const book = useBook();
   const form = useForm(
-    useBook(),
+    book,
     { slotId: '', forUserId: '', notes: '' },
     {
       toInput: (values) => ({ ...values, forUserId: values.forUserId || undefined }),
@@ -34,7 +36,7 @@ export function BookScreen({ navigation }: ScreenProps<'Book'>): ReactElement {
   const { slotId, forUserId } = form.values;
   const slot = slots.items.find(({ id }) => id === slotId);
   // The list is live, so the chosen slot can go while the notes are being written.
-  const lost = slotId !== '' && !slot && !form.busy;
+  const lost = slotId !== '' && !slot && !book.isPending && !book.isSuccess;
 
   return (
     <Page
@@ -43,7 +45,7 @@ export function BookScreen({ navigation }: ScreenProps<'Book'>): ReactElement {
       ghost="Book"
       footer={
         <Stack>
-          <Notice kind="error" message={form.message ?? (lost ? 'Slot taken' : null)} />
+          <Notice kind="error" message={form.message ?? (lost ? SLOT_TAKEN : null)} />
           <Button
             label={slot?.priceCents ? `Book for ${formatMoney(slot.priceCents)}` : 'Book'}
             busyLabel="Booking"
@@ -82,6 +84,7 @@ export function BookScreen({ navigation }: ScreenProps<'Book'>): ReactElement {
         hint="Optional. What to work on, or whom to film."
         {...form.field('notes')}
       />
+      <DiscardGuard unsaved={form.unsaved && form.values.notes !== ''} />
     </Page>
   );
 }

@@ -1,8 +1,11 @@
 import { type ReactElement, useState } from 'react';
 import type { ScreenProps } from '@/app/navigation/types';
 import { bookingStatus } from '@/components/BookingCard';
+import { HoldCountdown } from '@/components/HoldCountdown';
 import { Loaded } from '@/components/Loaded';
 import { Page } from '@/components/Page';
+import { PaymentState } from '@/components/PaymentState';
+import { PaySheet } from '@/components/PaySheet';
 import { Button } from '@/components/ui/Button';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { DetailRow } from '@/components/ui/DetailRow';
@@ -12,7 +15,7 @@ import { Stack } from '@/components/ui/Stack';
 import { Status } from '@/components/ui/Status';
 import { Text } from '@/components/ui/Text';
 import type { Booking } from '@/domain/contract/bookings';
-import { BOOKING_NAMES, canCancelBooking } from '@/domain/rules/booking';
+import { BOOKING_NAMES, canCancelBooking, describeBooking } from '@/domain/rules/booking';
 import { formatDay } from '@/domain/rules/calendar';
 import { facilityDay } from '@/domain/rules/facilityTime';
 import { formatMoney } from '@/domain/rules/money';
@@ -43,7 +46,7 @@ function explanation({ status, cancelReason, expiresAt }: Booking): string | nul
 }
 
 function Details({ booking }: { booking: Booking }): ReactElement {
-  const { userId, userName, slotStart, slotEnd, priceCents, notes } = booking;
+  const { userId, userName, slotStart, slotEnd, priceCents, notes, payment, expiresAt } = booking;
   const mine = useMe().data?.id === userId;
   const now = useNow();
   return (
@@ -54,7 +57,10 @@ function Details({ booking }: { booking: Booking }): ReactElement {
         <DetailRow label="Date" value={formatDay(facilityDay(slotStart), 'weekday')} />
         <DetailRow label="Time" value={formatTimes(slotStart, slotEnd)} />
         {mine ? (
-          <DetailRow label="Price" value={formatMoney(priceCents)} />
+          <DetailRow
+            label="Price"
+            value={payment ? <PaymentState payment={payment} /> : formatMoney(priceCents)}
+          />
         ) : (
           <DetailRow label="Booked by" value={userName} />
         )}
@@ -65,7 +71,29 @@ function Details({ booking }: { booking: Booking }): ReactElement {
           <Text selectable>{notes}</Text>
         </Stack>
       ) : null}
+      {mine && expiresAt !== null && <Unpaid booking={booking} expiresAt={expiresAt} />}
       {mine && canCancelBooking(booking, now) && <CancelButton booking={booking} />}
+    </>
+  );
+}
+
+/** Paying is the last step of booking, so the sheet is open until a first attempt is made. */
+function Unpaid({ booking, expiresAt }: { booking: Booking; expiresAt: number }): ReactElement {
+  const { id, priceCents, payment } = booking;
+  const [paying, setPaying] = useState(payment === null);
+  const item = {
+    itemType: 'booking' as const,
+    itemId: id,
+    itemLabel: describeBooking(booking),
+    amountCents: priceCents,
+  };
+  return (
+    <>
+      <HoldCountdown expiresAt={expiresAt} />
+      {payment?.status !== 'pending' && (
+        <Button label={`Pay ${formatMoney(priceCents)}`} onPress={() => setPaying(true)} />
+      )}
+      {paying && <PaySheet item={item} onClose={() => setPaying(false)} />}
     </>
   );
 }

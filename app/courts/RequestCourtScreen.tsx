@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import type { ScreenProps } from '@/app/navigation/types';
+import { DiscardGuard } from '@/components/DiscardGuard';
 import { MessageField } from '@/components/MessageField';
 import { Page } from '@/components/Page';
 import { missingSpanParts, pickedSpan, SpanFields } from '@/components/SpanFields';
@@ -42,6 +43,7 @@ export function RequestCourtScreen({ navigation }: ScreenProps<'RequestCourt'>):
       <SpanFields form={form} names={SPAN} />
       <Field label="Court preference" hint="Leave it empty for any court." {...form.field('court')} />
       <MessageField label="Message" {...form.field('message')} />
+      <DiscardGuard unsaved={form.unsaved} />
     </Page>
   );
 }

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import type { ScreenProps } from '@/app/navigation/types';
+import { DiscardGuard } from '@/components/DiscardGuard';
 import { InquiryCard } from '@/components/InquiryCard';
 import { MessageField } from '@/components/MessageField';
 import { PagedList } from '@/components/PagedList';
@@ -40,6 +41,7 @@ export function InquiriesScreen({ navigation, route }: ScreenProps<'Inquiries'>)
         <Notice kind="error" message={form.message} />
         <Button label="Send" busyLabel="Sending" busy={form.busy} onPress={form.submit} />
         <SectionTitle title="Your messages" />
+        <DiscardGuard unsaved={form.values.text !== ''} />
       </Stack>
     </PagedList>
   );

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import type { ScreenProps } from '@/app/navigation/types';
+import { DiscardGuard } from '@/components/DiscardGuard';
 import { FailureNotice } from '@/components/FailureNotice';
 import { InquiryStatus } from '@/components/InquiryCard';
 import { Loaded } from '@/components/Loaded';
@@ -68,6 +69,7 @@ function Thread({ inquiry }: { inquiry: Inquiry }): ReactElement {
       />
       <Notice kind="error" message={form.message} />
       <Button label="Send reply" busyLabel="Sending reply" busy={form.busy} onPress={form.submit} />
+      <DiscardGuard unsaved={form.unsaved} />
     </>
   );
 }

@@ -1,5 +1,5 @@
 import { MINUTE } from './facilityTime';
-import type { Span } from './timeSpan';
+import { formatSpan, type Span } from './timeSpan';
 
 export const BOOKING_TYPES = ['training', 'camera'] as const;
 export type BookingType = (typeof BOOKING_TYPES)[number];
@@ -16,6 +16,12 @@ export const HOLDING_STATUSES: readonly BookingStatus[] = ['requested', 'confirm
 
 export const MOST_UNPAID_BOOKINGS = 3;
 export const SHORTEST_SLOT_MINUTES = 15;
+
+export const SLOT_TAKEN = 'Slot taken';
+
+export function describeBooking(booking: { type: BookingType; slotStart: number; slotEnd: number }): string {
+  return `${BOOKING_NAMES[booking.type]} · ${formatSpan(booking.slotStart, booking.slotEnd)}`;
+}
 
 export function holdsSlot({ status }: { status: BookingStatus }): boolean {
   return HOLDING_STATUSES.includes(status);

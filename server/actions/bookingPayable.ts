@@ -1,5 +1,4 @@
-import { BOOKING_NAMES, holdsSlot } from '../../domain/rules/booking';
-import { formatSpan } from '../../domain/rules/timeSpan';
+import { describeBooking, holdsSlot, SLOT_TAKEN } from '../../domain/rules/booking';
 import { type BookingRow, findBooking, nextBookingToExpire, updateBooking } from '../models/bookings';
 import { guardianIdsOf } from '../models/guardianships';
 import { findPayment } from '../models/payments';
@@ -8,12 +7,8 @@ import type { Reading, Transaction } from './context';
 import type { Payable, PayableItem } from './payable';
 import { conflict, notFound, type Refusal } from './refusal';
 
-export function describeBooking({ type, slotStart, slotEnd }: BookingRow): string {
-  return `${BOOKING_NAMES[type]} · ${formatSpan(slotStart, slotEnd)}`;
-}
-
 export function slotTaken(): Refusal {
-  return conflict('slot_taken', 'Slot taken');
+  return conflict('slot_taken', SLOT_TAKEN);
 }
 
 export async function requireBooking({ db }: Reading, id: string): Promise<BookingRow> {

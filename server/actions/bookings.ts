@@ -1,6 +1,11 @@
 import type { Input, Output } from '../../domain/contract';
 import type { Booking } from '../../domain/contract/bookings';
-import { canCancelBooking, holdsSlot, MOST_UNPAID_BOOKINGS } from '../../domain/rules/booking';
+import {
+  canCancelBooking,
+  describeBooking,
+  holdsSlot,
+  MOST_UNPAID_BOOKINGS,
+} from '../../domain/rules/booking';
 import { UNPAID_HOLD } from '../../domain/rules/registration';
 import { isStaff } from '../../domain/rules/roles';
 import { cleanText } from '../../domain/rules/text';
@@ -20,14 +25,7 @@ import { AFTER_EVERY_ID, mapPage, newId, toPage } from '../models/queries';
 import { findSlot } from '../models/slots';
 import { timePlace, toSortedPage } from '../models/sortedPages';
 import { shownName } from '../models/users';
-import {
-  bookingChanged,
-  bookingPayable,
-  changeBooking,
-  describeBooking,
-  requireBooking,
-  slotTaken,
-} from './bookingPayable';
+import { bookingChanged, bookingPayable, changeBooking, requireBooking, slotTaken } from './bookingPayable';
 import type { Caller, Reading, Transaction } from './context';
 import { alertStaff, notify } from './notify';
 import { brokenRule, conflict, notFound } from './refusal';

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import type { ScreenProps } from '@/app/navigation/types';
 import { BookingTypeChips } from '@/components/BookingTypeChips';
+import { DiscardGuard } from '@/components/DiscardGuard';
 import { Page } from '@/components/Page';
 import { missingSpanParts, pickedSpan, SpanFields } from '@/components/SpanFields';
 import { Button } from '@/components/ui/Button';
@@ -84,6 +85,7 @@ export default function PublishSlotsScreen({
         {...form.field('priceCents')}
       />
       <Notice kind="info" message={preview(form.values)} />
+      <DiscardGuard unsaved={form.unsaved} />
     </Page>
   );
 }
