@@ -4,7 +4,7 @@ import { create } from 'qrcode';
 
 const [WIDTH, HEIGHT, MODULE] = [640, 480, 8];
 const [BLACK, WHITE, NO_COLOUR] = [16, 235, 128];
-const VIDEO = join(__dirname, `../../test-results/camera-${process.pid}.y4m`);
+const VIDEO = join(__dirname, `../../../test-results/camera-${process.pid}.y4m`);
 
 /** Chromium plays the file as its camera, and reads it afresh each time that the camera opens. */
 export const FAKE_CAMERA_ARGS = [
