@@ -67,7 +67,7 @@ export function BirthDateField({
       {label ? <Text variant="label">{label}</Text> : null}
       <View style={stacked ? styles.stacked : styles.row}>
         {BOXES.map(({ box, next, ...words }) => [
-          <View key={box} style={!stacked && (box === 'day' ? styles.narrowBox : styles.box)}>
+          <View key={box} style={!stacked && styles[box]}>
             <Field
               {...words}
               ref={(input) => void (inputs.current[box] = input)}
@@ -110,7 +110,8 @@ export function BirthDateField({
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'flex-end', gap: space.xs },
   stacked: { gap: space.sm },
-  box: { flex: 5 },
-  narrowBox: { flex: 4 },
+  month: { flex: 9 },
+  day: { flex: 5.5 },
+  year: { flex: 7.5 },
   slash: { height: sizes.field, justifyContent: 'center' },
 });
