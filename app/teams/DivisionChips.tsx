@@ -1,0 +1,31 @@
+import type { ReactElement } from 'react';
+import { ChipRow } from '@/components/ui/ChipRow';
+import { Stack } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
+import type { Tournament } from '@/domain/contract/tournaments';
+import { birthRangeLabel } from '@/domain/rules/age';
+import type { EntryPlan } from '@/hooks/entryPlan';
+import { aimTeam } from '@/stores/entryPlans';
+
+interface Props {
+  tournament: Tournament;
+  plan: EntryPlan;
+  disabled?: boolean;
+}
+
+export function DivisionChips({ tournament, plan: { teamId, division }, disabled }: Props): ReactElement {
+  return (
+    <Stack gap="none">
+      <ChipRow
+        label="Division"
+        options={tournament.divisions.map(({ id, name }) => ({ value: id, label: name }))}
+        value={division?.id}
+        disabled={disabled}
+        onChange={(divisionId) => aimTeam(teamId, tournament.id, divisionId)}
+      />
+      <Text variant="small" tone="quiet">
+        {`${tournament.title} · ${division ? birthRangeLabel(division) : 'choose a division to check ages'}`}
+      </Text>
+    </Stack>
+  );
+}
