@@ -1,11 +1,16 @@
-import { type Read, useRead, useWrite, type Write } from './query';
+import { useQuery } from '@tanstack/react-query';
+import type { InvitePreview } from '@/domain/contract/invites';
+import { api } from '@/services/api';
+import { type Read, useWrite, type Write } from './query';
 
 export function useCreateInvite(): Write<'createInvite'> {
   return useWrite('createInvite', []);
 }
 
+/** Read once: accepting uses the code up, and the screen must not call it used on its way out. */
 export function useInvitePreview(code: string): Read<'previewInvite'> {
-  return useRead('family', 'previewInvite', { code });
+  const queryFn = (): Promise<InvitePreview> => api('previewInvite', { code });
+  return useQuery({ queryKey: ['invite', code], queryFn, staleTime: Infinity, gcTime: 0 });
 }
 
 export function useAcceptInvite(): Write<'acceptInvite'> {

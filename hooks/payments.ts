@@ -1,9 +1,9 @@
 import { useMutation, type UseMutationResult, useQueryClient } from '@tanstack/react-query';
-import type { ItemType, OwnPayment, PaymentOutcome } from '@/domain/contract/payments';
+import type { DeskPayment, ItemType, OwnPayment, PaymentOutcome } from '@/domain/contract/payments';
 import type { ApiError } from '@/services/ApiError';
 import { refreshTopics } from '@/services/cache';
 import { pay, type WayToPay } from '@/services/pay';
-import { type PagedRead, usePagedRead } from './query';
+import { type PagedRead, usePagedRead, useWrite, type Write } from './query';
 
 export interface Charge {
   itemType: ItemType;
@@ -22,4 +22,16 @@ export function usePay(): UseMutationResult<PaymentOutcome, ApiError, Charge> {
     onSettled: () =>
       void refreshTopics(cache, ['payments', 'registrations', 'bookings', 'teams', 'schedule']),
   });
+}
+
+export type DeskView = 'pending' | 'refund_due' | 'all';
+
+export function useDeskPayments(show: DeskView): PagedRead<DeskPayment> {
+  return usePagedRead('payments', 'listDeskPayments', { show });
+}
+
+export function useDeskPaymentChange<Name extends 'confirmPayment' | 'voidPayment' | 'refundPayment'>(
+  name: Name,
+): Write<Name> {
+  return useWrite(name, ['payments', 'registrations', 'bookings']);
 }

@@ -1,4 +1,4 @@
-import type { RegistrationSummary } from '@/domain/contract/registrations';
+import type { RegistrationSummary, StaffEntry } from '@/domain/contract/registrations';
 import { type PagedRead, type Read, usePagedRead, useRead, useWrite, type Write } from './query';
 
 const CHANGED = ['registrations', 'teams', 'payments', 'schedule'] as const;
@@ -25,4 +25,12 @@ export function useRemoveEntryPlayer(): Write<'removeEntryPlayer'> {
 
 export function useWithdrawEntry(): Write<'withdrawEntry'> {
   return useWrite('withdrawEntry', CHANGED);
+}
+
+export function useDivisionEntries(id: string): PagedRead<StaffEntry> {
+  return usePagedRead('registrations', 'listDivisionEntries', { id });
+}
+
+export function useCancelEntry(): Write<'cancelEntry'> {
+  return useWrite('cancelEntry', CHANGED);
 }

@@ -8,6 +8,10 @@ export const staffMenu: MenuItem[] = [
   { to: 'StaffSlots', label: 'Slots', icon: 'stopwatch-outline' },
 
   { to: 'StaffPayments', label: 'Desk payments', icon: 'cash-outline' },
+  { to: 'StaffTournaments', label: 'Tournaments and entries', icon: 'trophy-outline' },
+  { to: 'StaffPeople', label: 'People', icon: 'people-outline' },
+  { to: 'StaffWaiver', label: 'Waiver text', icon: 'document-text-outline' },
+  { to: 'StaffFacility', label: 'Facility name', icon: 'business-outline' },
 
   { to: 'StaffGames', label: 'Games', icon: 'calendar-outline' },
   { to: 'StaffAnnounce', label: 'Announcements', icon: 'megaphone-outline' },

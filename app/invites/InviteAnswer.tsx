@@ -12,7 +12,7 @@ import { boxesFromDay } from '@/domain/rules/birthDateBoxes';
 import { mayBeSamePerson } from '@/domain/rules/invitation';
 import { listInWords } from '@/domain/rules/text';
 import { useBirthDateReader } from '@/hooks/birthDate';
-import { useAcceptInvite } from '@/hooks/family';
+import { useAcceptInvite } from '@/hooks/invites';
 import { useForm } from '@/hooks/useForm';
 import { useToday } from '@/hooks/useToday';
 

@@ -3,7 +3,8 @@ import type { ScreenProps } from '@/app/navigation/types';
 import { Loaded } from '@/components/Loaded';
 import { Page } from '@/components/Page';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { useFamily, useInvitePreview } from '@/hooks/family';
+import { useFamily } from '@/hooks/family';
+import { useInvitePreview } from '@/hooks/invites';
 import { InviteAnswer } from './InviteAnswer';
 
 const DEAD_CODES: Record<string, string> = {

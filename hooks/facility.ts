@@ -1,0 +1,5 @@
+import { useWrite, type Write } from './query';
+
+export function useUpdateFacility(): Write<'updateFacility'> {
+  return useWrite('updateFacility', ['facility']);
+}
