@@ -10,7 +10,13 @@ const onPhone = (platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
   testMatch: ['<rootDir>/{app,components,hooks,services,stores}/**/*.test.{ts,tsx}'],
-  moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
+  moduleNameMapper: {
+    '^@/(.*)$': '<rootDir>/$1',
+    // The server runs in these tests too, and needs the Node builds.
+    '^uuid$': require.resolve('uuid'),
+    '^ws$': require.resolve('ws'),
+  },
+  setupFiles: ['<rootDir>/tests/support/phoneMocks.ts'],
   modulePathIgnorePatterns: ['<rootDir>/dist'],
 });
 
