@@ -45,6 +45,6 @@ export function getSchedule(
   { from = view.today }: Input<'getSchedule'>,
 ): Promise<Buffer> {
   const forStaff = isStaff(caller);
-  const key = [revisionOf(view.services, ['schedule']), view.today, from, forStaff].join();
+  const key = [revisionOf(view.services, ['games']), view.today, from, forStaff].join();
   return answers(view.services).forceFetch(key, { context: () => buildSchedule(view, from, forStaff) });
 }

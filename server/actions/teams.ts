@@ -65,7 +65,7 @@ export async function renameTeam(
   await saveTeamName(tx.db, id, name);
   tx.changed([caller.id], 'teams', 'registrations');
   const hasEntered = (await entriesOfTeam(tx.db, { id, cursor: AFTER_EVERY_ID })).length > 0;
-  if (hasEntered) tx.changed('everyone', 'schedule');
+  if (hasEntered) tx.changed('everyone', 'schedule', 'games');
   return toTeam(tx, { ...team, name });
 }
 
