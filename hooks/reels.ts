@@ -7,7 +7,12 @@ export function useReels(): PagedRead<Reel> {
 
 /** A new link for each play. It is then left alone, since another would start the video again. */
 export function useReelToPlay(id: string): Read<'getReel'> {
-  return useRead('reels', 'getReel', { id }, { gcTime: 0, staleTime: 'static' });
+  return useRead(
+    'reels',
+    'getReel',
+    { id },
+    { gcTime: 0, staleTime: ({ state }) => (state.data ? 'static' : 0) },
+  );
 }
 
 export function useReelWrite<Name extends 'postReel' | 'updateReel' | 'removeReel'>(name: Name): Write<Name> {

@@ -25,9 +25,6 @@ export function HomeScreen({ navigation }: ScreenProps<'Tabs'>): ReactElement {
       right={<HeaderButtons />}
     >
       <ProfileReminder />
-      <NowRunning />
-      <UpNext />
-      <OpenTournament />
       {staff && (
         <MenuRow
           icon="briefcase-outline"
@@ -35,6 +32,9 @@ export function HomeScreen({ navigation }: ScreenProps<'Tabs'>): ReactElement {
           onPress={() => navigation.navigate('StaffTools')}
         />
       )}
+      <NowRunning />
+      <UpNext />
+      <OpenTournament />
     </Page>
   );
 }

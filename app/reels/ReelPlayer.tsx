@@ -34,7 +34,16 @@ function Video({ url, onRetry }: { url: string; onRetry: () => void }): ReactEle
       />
     );
   }
-  return <VideoView player={player} nativeControls playsInline contentFit="contain" style={styles.video} />;
+  return (
+    <VideoView
+      player={player}
+      nativeControls
+      fullscreenOptions={{ enable: true }}
+      playsInline
+      contentFit="contain"
+      style={styles.video}
+    />
+  );
 }
 
 const styles = StyleSheet.create({

@@ -90,3 +90,12 @@ test('a tap on each type marks it read and opens its item', async ({ page, facil
     await expect.poll(() => staff.call('countUnread')).toEqual({ count: 0 });
   }
 });
+
+test('a tap on a push opens its item and marks it read', async ({ page, facility }) => {
+  const [staff, parent] = [await facility.staff(), await facility.member()];
+  await Promise.all([socketJoined(page), signInAs(page, parent, 'reels')]);
+  await staff.call('setRoles', { id: parent.id, roles: ['coach'] });
+  await banner(page).getByRole('button').first().click();
+  await expect(page).toHaveURL('/app/account');
+  await expect.poll(() => parent.call('countUnread')).toEqual({ count: 0 });
+});

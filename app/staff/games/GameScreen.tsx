@@ -14,7 +14,9 @@ export default function GameScreen({ route, navigation }: ScreenProps<'StaffGame
   const { tournamentId, divisionId, gameId } = route.params;
   const query = useTournament(tournamentId);
   const division = query.data?.divisions.find(({ id }) => id === divisionId);
-  const onDone = (): void => navigation.goBack();
+  const onDone = (): void => {
+    if (navigation.isFocused()) navigation.goBack();
+  };
   return (
     <Page title={gameId ? 'Edit game' : 'Add a game'} line={division?.name} ghost="Game">
       <Loaded query={query}>

@@ -29,7 +29,7 @@ export default function UploadReelScreen({ navigation }: ScreenProps<'StaffReelU
       // The form is checked before the upload, so the picked file stands for its URL until then.
       toInput: (values) => ({ ...values, videoUrl: 'picked' }),
       check: () => ({ videoUrl: video.file ? undefined : 'Choose a video first.' }),
-      onSaved: () => navigation.popTo('StaffReels'),
+      onSaved: () => navigation.isFocused() && navigation.popTo('StaffReels'),
     },
   );
 
