@@ -58,6 +58,11 @@ export function TournamentScreen({ navigation, route }: ScreenProps<'Tournament'
             {staff && (
               <Stack gap="none">
                 <MenuRow
+                  icon="pencil-outline"
+                  label="Edit tournament"
+                  onPress={() => navigation.navigate('StaffTournament', { tournamentId })}
+                />
+                <MenuRow
                   icon="list-outline"
                   label="Entries"
                   onPress={() => navigation.navigate('StaffEntries', { tournamentId })}
