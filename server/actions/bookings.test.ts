@@ -132,3 +132,12 @@ test('deleting an account frees its slots, owes its money back and drops its wor
   expect((await staff.call('listCourtRequests')).items).toEqual([]);
   expect((await staff.call('listInquiries')).items).toEqual([]);
 });
+
+test('a booking follows a child whose record merges into their own login', async () => {
+  const [parent, teen] = [await facility.member(), await facility.member({ dob: '2012-03-04' })];
+  const child = await parent.call('addChild', { name: 'Ana Ruiz', dob: '2012-03-04' });
+  const { id } = await parent.call('book', { slotId: (await publishSlot(facility)).id, forUserId: child.id });
+  const { code } = await parent.call('createInvite', child);
+  await teen.call('acceptInvite', { code, playerId: teen.id });
+  expect(await teen.call('getBooking', { id })).toMatchObject({ forUserId: teen.id, status: 'requested' });
+});
