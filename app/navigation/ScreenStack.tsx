@@ -13,7 +13,7 @@ const Stack = createNativeStackNavigator();
 
 interface Props {
   /** The first is where the stack starts. */
-  screens: Record<string, Pick<ScreenEntry<never>, 'title' | 'staffOnly'> & { component?: unknown }>;
+  screens: Record<string, Pick<ScreenEntry<never>, 'title' | 'staffOnly'> & { component: unknown }>;
 }
 
 /** Gives each screen its back link, its staff guard and a net for its faults. */
@@ -43,11 +43,9 @@ export function ScreenStack({ screens }: Props): ReactElement {
         );
       }}
     >
-      {Object.entries(screens).map(([name, { title, component }]) =>
-        component ? (
-          <Stack.Screen key={name} name={name} component={component as ComponentType} options={{ title }} />
-        ) : null,
-      )}
+      {Object.entries(screens).map(([name, { title, component }]) => (
+        <Stack.Screen key={name} name={name} component={component as ComponentType} options={{ title }} />
+      ))}
     </Stack.Navigator>
   );
 }

@@ -16,10 +16,9 @@ export function Tabs(): ReactElement {
       screenOptions={{ headerShown: false }}
       tabBar={(props) => <TabBar {...props} icons={ICONS} />}
     >
-      {TABS.map(
-        ([name, { component }]) =>
-          component && <Tab.Screen key={name} name={name} component={component as ComponentType} />,
-      )}
+      {TABS.map(([name, { component }]) => (
+        <Tab.Screen key={name} name={name} component={component as ComponentType} />
+      ))}
     </Tab.Navigator>
   );
 }

@@ -36,7 +36,7 @@ export interface ScreenEntry<Name extends keyof Routes> {
   /** Under `tipoff://` and `/app/`. Params that it does not name travel in the query, as text. */
   path: string;
   /** A staff screen is `lazy(() => import(…))`, which keeps it out of the first web load. */
-  component?: ComponentType<ScreenProps<Name>>;
+  component: ComponentType<ScreenProps<Name>>;
   staffOnly?: true;
 }
 

@@ -10,7 +10,7 @@ import type { ScreenProps, TabName } from '../types';
 interface TabEntry {
   path: string;
   icon: TabIcon;
-  component?: ComponentType<ScreenProps<'Tabs'>>;
+  component: ComponentType<ScreenProps<'Tabs'>>;
 }
 
 export const tabScreens: Record<TabName, TabEntry> = {
