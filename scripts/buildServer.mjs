@@ -3,7 +3,7 @@ import { copyFileSync } from 'node:fs';
 
 await build({
   entryPoints: { tipoff: 'server/command.ts' },
-  outdir: 'dist/server',
+  outdir: process.argv[2] ?? 'dist/server',
   bundle: true,
   platform: 'node',
   target: 'node20',
