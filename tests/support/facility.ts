@@ -38,6 +38,8 @@ interface Options {
   onDisk?: boolean;
   /** Settings, as in the environment. Payments are `sandbox` unless given. */
   env?: Record<string, string>;
+  /** Uses a SQLite file in the data folder, as a real facility does. */
+  onDisk?: boolean;
 }
 
 /** The real server on an empty database, with a clock that a test can move. All people in it are made up. */
