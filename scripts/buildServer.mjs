@@ -1,9 +1,11 @@
 import { build } from 'esbuild';
 import { copyFileSync } from 'node:fs';
 
+const outdir = process.argv[2] ?? 'dist/server';
+
 await build({
   entryPoints: { tipoff: 'server/command.ts' },
-  outdir: process.argv[2] ?? 'dist/server',
+  outdir,
   bundle: true,
   platform: 'node',
   target: 'node20',
@@ -11,4 +13,4 @@ await build({
   banner: { js: '#!/usr/bin/env node' },
 });
 
-copyFileSync('server/demo/sample-reel.mp4', 'dist/server/sample-reel.mp4');
+copyFileSync('server/demo/sample-reel.mp4', `${outdir}/sample-reel.mp4`);
