@@ -17,8 +17,8 @@ const inquiry = record((inquiryId) => ['Inquiry', { inquiryId }], ['Inquiries'])
 
 const LEADS: Record<Notification['type'], Lead> = {
   registration_new: record((tournamentId) => ['StaffEntries', { tournamentId }], ['StaffTools']),
-  payment_failed: () => ['StaffPayments'],
-  refund_due: () => ['StaffPayments'],
+  payment_failed: () => ['StaffPayments', { show: 'all' }],
+  refund_due: () => ['StaffPayments', { show: 'refund_due' }],
   inquiry_new: inquiry,
   inquiry_quiet: inquiry,
   court_request: () => ['StaffRequests', { kind: 'courts' }],

@@ -57,8 +57,8 @@ test('the test trigger shows a push', async ({ page, facility }) => {
 
 const OPENS = {
   registration_new: 'staff/tournaments/linked/entries',
-  payment_failed: 'staff/payments',
-  refund_due: 'staff/payments',
+  payment_failed: 'staff/payments?show=all',
+  refund_due: 'staff/payments?show=refund_due',
   inquiry_new: 'inquiries/linked',
   inquiry_quiet: 'inquiries/linked',
   court_request: 'staff/requests?kind=courts',
