@@ -90,7 +90,7 @@ export function RegisterTeam({
     >
       {closed && <Notice kind="error" message={describeBlockers([{ code: 'deadline_passed' }])} />}
       {teamChoice}
-      <DivisionChips tournament={tournament} plan={plan} disabled={busy} />
+      <DivisionChips showLabel tournament={tournament} plan={plan} disabled={busy} />
       {enteredBefore && <Notice kind="info" message={`${team.name} is already entered in this division.`} />}
       {division && !enteredBefore && (
         <Loaded query={plan.roster}>

@@ -10,17 +10,18 @@ import { aimTeam } from '@/stores/entryPlans';
 interface Props {
   tournament: Tournament;
   plan: EntryPlan;
+  showLabel?: boolean;
   disabled?: boolean;
 }
 
-export function DivisionChips({ tournament, plan: { teamId, division }, disabled }: Props): ReactElement {
+export function DivisionChips({ tournament, plan: { teamId, division }, ...chips }: Props): ReactElement {
   return (
     <Stack gap="none">
       <ChipRow
         label="Division"
         options={tournament.divisions.map(({ id, name }) => ({ value: id, label: name }))}
         value={division?.id}
-        disabled={disabled}
+        {...chips}
         onChange={(divisionId) => aimTeam(teamId, tournament.id, divisionId)}
       />
       <Text variant="small" tone="quiet">
