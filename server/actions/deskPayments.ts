@@ -1,8 +1,8 @@
 import type { Input, Output } from '../../domain/contract';
-import type { DeskPayment, Payment } from '../../domain/contract/payments';
+import type { DeskPayment, Payment, StaffAction } from '../../domain/contract/payments';
 import { deskLists, type PaymentRow, staffActionsOn, toPayment } from '../models/payments';
-import { AFTER_EVERY_ID, loadPage, toPage } from '../models/queries';
-import { findPerson, shownName } from '../models/users';
+import { AFTER_EVERY_ID, groupBy, idsOf, mapPage, toPage } from '../models/queries';
+import { namesOf, shownName } from '../models/users';
 import type { Caller, Reading, Transaction } from './context';
 import { notify } from './notify';
 import { PAYABLES } from './payables';
@@ -17,12 +17,28 @@ import {
   settleAsPaid,
 } from './settlement';
 
-export async function toDeskPayment({ db }: Reading, row: PaymentRow): Promise<DeskPayment> {
+interface DeskNotes {
+  nameOf: (userId: string) => string;
+  historyOf: (subjectId: string) => StaffAction[];
+}
+
+/** Reads the names and histories that a page of payments or entries shows, each in one query. */
+export async function loadDeskNotes(
+  { db }: Reading,
+  userIds: string[],
+  subjectIds: string[],
+): Promise<DeskNotes> {
+  const names = new Map((await namesOf(db, userIds)).map(({ id, name }) => [id, name]));
+  const actionsOn = groupBy(await staffActionsOn(db, subjectIds), (row) => row.subjectId);
   return {
-    ...toPayment(row),
-    payerName: shownName((await findPerson(db, { id: row.userId }))?.name ?? null),
-    history: await staffActionsOn(db, { subjectId: row.id }),
+    nameOf: (userId) => shownName(names.get(userId) ?? null),
+    historyOf: (id) =>
+      actionsOn(id).map(({ action, staffName, reason, at }) => ({ action, staffName, reason, at })),
   };
+}
+
+export function toDeskPayment(row: PaymentRow, { nameOf, historyOf }: DeskNotes): DeskPayment {
+  return Object.assign(toPayment(row), { payerName: nameOf(row.userId), history: historyOf(row.id) });
 }
 
 export async function listDeskPayments(
@@ -31,7 +47,12 @@ export async function listDeskPayments(
   input: Input<'listDeskPayments'>,
 ): Promise<Output<'listDeskPayments'>> {
   const rows = await deskLists[input.show](view.db, { cursor: input.cursor ?? AFTER_EVERY_ID });
-  return loadPage(toPage(rows), (row) => toDeskPayment(view, row));
+  const notes = await loadDeskNotes(
+    view,
+    rows.map(({ userId }) => userId),
+    idsOf(rows),
+  );
+  return mapPage(toPage(rows), (row) => toDeskPayment(row, notes));
 }
 
 export async function confirmPayment(

@@ -1,10 +1,10 @@
 import type { Input, Output } from '../../domain/contract';
-import type { Registration, RegistrationSummary, StaffEntry } from '../../domain/contract/registrations';
+import type { Registration, RegistrationSummary } from '../../domain/contract/registrations';
 import type { RosterPlayer } from '../../domain/contract/teams';
 import { isStaff } from '../../domain/rules/roles';
-import { findPayment, staffActionsOn, toPayment } from '../models/payments';
+import { findPayment, paymentsWithIds, toPayment } from '../models/payments';
 import { entryRoster, type RosterRow } from '../models/players';
-import { AFTER_EVERY_ID, groupBy, loadPage, mapPage, toPage } from '../models/queries';
+import { AFTER_EVERY_ID, groupBy, idsOf, loadPage, mapPage, toPage } from '../models/queries';
 import {
   entriesInDivision,
   entriesOfOwner,
@@ -13,9 +13,8 @@ import {
   entrySigners,
   findEntry,
 } from '../models/registrations';
-import { findPerson, shownName } from '../models/users';
 import type { Caller, Reading } from './context';
-import { toDeskPayment } from './deskPayments';
+import { loadDeskNotes, toDeskPayment } from './deskPayments';
 import { toRosterPlayer } from './playerViews';
 import { notFound } from './refusal';
 import { requireOwnTeam } from './teams';
@@ -101,24 +100,6 @@ export async function listRegistrations(
   return mapPage(toPage(rows), toSummary);
 }
 
-async function toStaffEntry(view: Reading, caller: Caller, entry: EntryRow): Promise<StaffEntry> {
-  const { db } = view;
-  const players = toEntryPlayers(view, caller, entry, await rosterOfEntry(view, entry, caller.id));
-  const recordsOf = groupBy(await entrySigners(db, { registrationId: entry.id }), (row) => row.playerId);
-  const payment = entry.paymentId && (await findPayment(db, { id: entry.paymentId }));
-  return {
-    ...toSummary(entry),
-    ownerName: shownName((await findPerson(db, { id: entry.ownerId }))?.name ?? null),
-    players: players.map((player) => ({
-      ...player,
-      signedBy: recordsOf(player.id)[0]?.signedName ?? null,
-      earlierDobs: recordsOf(player.id).flatMap((row) => row.earlierDob ?? []),
-    })),
-    payment: payment ? await toDeskPayment(view, payment) : null,
-    history: await staffActionsOn(db, { subjectId: entry.id }),
-  };
-}
-
 export async function listDivisionEntries(
   view: Reading,
   caller: Caller,
@@ -126,7 +107,28 @@ export async function listDivisionEntries(
 ): Promise<Output<'listDivisionEntries'>> {
   const { id, cursor = AFTER_EVERY_ID } = input;
   await requireDivision(view, caller, id);
-  return loadPage(toPage(await entriesInDivision(view.db, { id, cursor })), (entry) =>
-    toStaffEntry(view, caller, entry),
-  );
+  const page = toPage(await entriesInDivision(view.db, { id, cursor }));
+  const entryIds = idsOf(page.items);
+  const paymentIds = page.items.flatMap(({ paymentId }) => paymentId ?? []);
+  const payments = await paymentsWithIds(view.db, paymentIds);
+  const userIds = [...page.items.map(({ ownerId }) => ownerId), ...payments.map(({ userId }) => userId)];
+  const notes = await loadDeskNotes(view, userIds, [...entryIds, ...paymentIds]);
+  const signersIn = groupBy(await entrySigners(view.db, entryIds), (row) => row.registrationId);
+
+  return loadPage(page, async (entry) => {
+    const players = toEntryPlayers(view, caller, entry, await rosterOfEntry(view, entry, caller.id));
+    const recordsOf = groupBy(signersIn(entry.id), (row) => row.playerId);
+    const payment = payments.find((row) => row.id === entry.paymentId);
+    return Object.assign(toSummary(entry), {
+      ownerName: notes.nameOf(entry.ownerId),
+      players: players.map((player) =>
+        Object.assign(player, {
+          signedBy: recordsOf(player.id)[0]?.signedName ?? null,
+          earlierDobs: recordsOf(player.id).flatMap((row) => row.earlierDob ?? []),
+        }),
+      ),
+      payment: payment ? toDeskPayment(payment, notes) : null,
+      history: notes.historyOf(entry.id),
+    });
+  });
 }

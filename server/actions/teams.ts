@@ -1,13 +1,13 @@
 import type { Input, Output } from '../../domain/contract';
 import type { Roster, Team } from '../../domain/contract/teams';
 import { teamRoster } from '../models/players';
-import { AFTER_EVERY_ID, loadPage, newId, toPage } from '../models/queries';
+import { AFTER_EVERY_ID, groupBy, idsOf, mapPage, newId, toPage } from '../models/queries';
 import { entriesOfTeam, liveEntriesOfTeam, standingEntryId } from '../models/registrations';
 import {
   findTeam,
   insertTeam,
   pageOfTeams,
-  playerIdsOfTeam,
+  playersOfTeams,
   retireTeam,
   saveTeamName,
   type TeamRow,
@@ -25,11 +25,14 @@ export async function requireOwnTeam({ db }: Reading, caller: Caller, id: string
   return team;
 }
 
-async function toTeam({ db }: Reading, row: TeamRow): Promise<Team> {
-  return {
-    ...row,
-    playerIds: (await playerIdsOfTeam(db, { teamId: row.id })).map(({ playerId }) => playerId),
-  };
+/** Reads the players of all these teams at once. */
+async function withPlayers({ db }: Reading, rows: TeamRow[]): Promise<(row: TeamRow) => Team> {
+  const playersOf = groupBy(await playersOfTeams(db, idsOf(rows)), ({ teamId }) => teamId);
+  return (row) => ({ ...row, playerIds: playersOf(row.id).map(({ playerId }) => playerId) });
+}
+
+async function toTeam(view: Reading, row: TeamRow): Promise<Team> {
+  return (await withPlayers(view, [row]))(row);
 }
 
 export async function listTeams(
@@ -38,7 +41,7 @@ export async function listTeams(
   { cursor = AFTER_EVERY_ID }: Input<'listTeams'>,
 ): Promise<Output<'listTeams'>> {
   const page = toPage(await pageOfTeams(view.db, { coachId: caller.id, cursor }));
-  return loadPage(page, (row) => toTeam(view, row));
+  return mapPage(page, await withPlayers(view, page.items));
 }
 
 export async function getTeam(view: Reading, caller: Caller, { id }: Input<'getTeam'>): Promise<Team> {

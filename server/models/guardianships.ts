@@ -1,4 +1,4 @@
-import { prepared } from './queries';
+import { prepared, preparedForIds } from './queries';
 import type { Db, Tables } from './tables';
 import { PERSON_COLUMNS } from './users';
 
@@ -24,10 +24,9 @@ export async function guardianIdsOf(db: Db, childId: string): Promise<string[]> 
   return (await guardiansOf(db, { childId })).map(({ id }) => id);
 }
 
-export async function guardianshipsOf(db: Db, guardianIds: string[]): Promise<Tables['guardianships'][]> {
-  if (guardianIds.length === 0) return [];
-  return db.selectFrom('guardianships').selectAll().where('guardianId', 'in', guardianIds).execute();
-}
+export const guardianshipsOf = preparedForIds((db, guardianIds) =>
+  db.selectFrom('guardianships').selectAll().where('guardianId', 'in', guardianIds),
+);
 
 export async function insertGuardianship(db: Db, link: Tables['guardianships']): Promise<void> {
   await db.insertInto('guardianships').values(link).execute();

@@ -1,6 +1,6 @@
 import type { InferResult } from 'kysely';
 import { QUEUE_GROUPS, queuePlace } from '../../domain/rules/inquiryQueue';
-import { PAGE_QUERY_LIMIT, prepared, preparedOne } from './queries';
+import { PAGE_QUERY_LIMIT, prepared, preparedForIds, preparedOne } from './queries';
 import { readPlace } from './sortedPages';
 import type { Db, Tables } from './tables';
 
@@ -60,20 +60,15 @@ export const answeredOnceBy = prepared((db, { latest }: { latest: number }) =>
     .where('lastStaffReplyAt', '<=', latest),
 );
 
-const messages = (db: Db) =>
+export const messagesIn = preparedForIds((db, inquiryIds) =>
   db
     .selectFrom('inquiryMessages')
     .innerJoin('users', 'users.id', 'authorId')
     .select(['inquiryId', 'authorId', 'users.name as authorName', 'text', 'at'])
+    .where('inquiryId', 'in', inquiryIds)
     .orderBy('inquiryId')
-    .orderBy('inquiryMessages.id');
-
-export async function messagesIn(
-  db: Db,
-  inquiryIds: string[],
-): Promise<InferResult<ReturnType<typeof messages>>> {
-  return inquiryIds.length === 0 ? [] : messages(db).where('inquiryId', 'in', inquiryIds).execute();
-}
+    .orderBy('inquiryMessages.id'),
+);
 
 export async function saveInquiry(db: Db, inquiry: InquiryFacts): Promise<void> {
   const { id, fromUserId, subject, state, lastInboundAt, lastStaffReplyAt, staffReplies } = inquiry;

@@ -1,6 +1,6 @@
 import type { Updateable } from 'kysely';
 import type { Payment } from '../../domain/contract/payments';
-import { PAGE_QUERY_LIMIT, prepared, preparedOne } from './queries';
+import { PAGE_QUERY_LIMIT, prepared, preparedForIds, preparedOne } from './queries';
 import type { Db, Tables } from './tables';
 
 export type PaymentRow = Tables['payments'];
@@ -16,9 +16,7 @@ const paymentPage = (db: Db, { cursor }: { cursor: string }) =>
 
 export const findPayment = preparedOne((db, { id }: { id: string }) => payments(db).where('id', '=', id));
 
-export async function paymentsWithIds(db: Db, ids: string[]): Promise<PaymentRow[]> {
-  return ids.length === 0 ? [] : payments(db).where('id', 'in', ids).execute();
-}
+export const paymentsWithIds = preparedForIds((db, ids) => payments(db).where('id', 'in', ids));
 
 export const paymentsForItem = prepared((db, { itemId }: { itemId: string }) =>
   payments(db).where('itemId', '=', itemId).orderBy('id'),
@@ -55,10 +53,10 @@ export async function insertStaffAction(db: Db, action: Tables['staffActions']):
   await db.insertInto('staffActions').values(action).execute();
 }
 
-export const staffActionsOn = prepared((db, { subjectId }: { subjectId: string }) =>
+export const staffActionsOn = preparedForIds((db, subjectIds) =>
   db
     .selectFrom('staffActions')
-    .select(['action', 'staffName', 'reason', 'at'])
-    .where('subjectId', '=', subjectId)
+    .select(['subjectId', 'action', 'staffName', 'reason', 'at'])
+    .where('subjectId', 'in', subjectIds)
     .orderBy('id'),
 );

@@ -1,4 +1,11 @@
-import { type Compilable, type CompiledQuery, type Kysely, PostgresAdapter } from 'kysely';
+import {
+  type Compilable,
+  type CompiledQuery,
+  type Expression,
+  type Kysely,
+  PostgresAdapter,
+  sql,
+} from 'kysely';
 import { v7 } from 'uuid';
 import type { Page } from '../../domain/contract/fields';
 import { LIMITS } from '../../domain/limits';
@@ -75,6 +82,25 @@ export function preparedOne<Values extends object, Row>(
 ): (db: Db, values: Values) => Promise<Row | undefined> {
   const run = prepared(build);
   return async (db, values) => (await run(db, values))[0];
+}
+
+/** `prepared`, for the rows that belong to any number of ids, so that a page needs one query and not one a row. */
+export function preparedForIds<Row>(
+  build: (db: Db, ids: Expression<string>) => Compilable<Row>,
+): (db: Db, ids: readonly string[]) => Promise<Row[]> {
+  const run = prepared((db, { list }: { list: string }) =>
+    build(
+      db,
+      isPostgres(db)
+        ? sql`(select json_array_elements_text(${list}::json))`
+        : sql`(select value from json_each(${list}))`,
+    ),
+  );
+  return async (db, ids) => (ids.length === 0 ? [] : run(db, { list: JSON.stringify(ids) }));
+}
+
+export function idsOf(rows: readonly { id: string }[]): string[] {
+  return rows.map(({ id }) => id);
 }
 
 /** `mapPage`, for items that need queries of their own. */

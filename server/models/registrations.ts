@@ -1,6 +1,6 @@
 import type { InferResult, Updateable } from 'kysely';
 import type { Day } from '../../domain/rules/calendar';
-import { PAGE_QUERY_LIMIT, prepared, preparedOne } from './queries';
+import { PAGE_QUERY_LIMIT, prepared, preparedForIds, preparedOne } from './queries';
 import type { Db, Tables } from './tables';
 
 const entries = (db: Db) =>
@@ -110,13 +110,13 @@ export async function deleteFromUnfinishedEntries(
 }
 
 /** One row for each player and earlier date of birth. */
-export const entrySigners = prepared((db, { registrationId }: { registrationId: string }) =>
+export const entrySigners = preparedForIds((db, registrationIds) =>
   db
     .selectFrom('entryPlayers')
     .innerJoin('waivers', 'waivers.id', 'waiverId')
     .leftJoin('earlierDobs', 'earlierDobs.userId', 'playerId')
-    .select(['playerId', 'signedName', 'earlierDobs.dob as earlierDob'])
-    .where('registrationId', '=', registrationId)
+    .select(['registrationId', 'playerId', 'signedName', 'earlierDobs.dob as earlierDob'])
+    .where('registrationId', 'in', registrationIds)
     .orderBy('earlierDobs.id'),
 );
 

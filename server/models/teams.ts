@@ -1,5 +1,5 @@
 import type { Team } from '../../domain/contract/teams';
-import { PAGE_QUERY_LIMIT, prepared, preparedOne } from './queries';
+import { PAGE_QUERY_LIMIT, prepared, preparedForIds, preparedOne } from './queries';
 import type { Db, Tables } from './tables';
 
 export type TeamRow = Omit<Team, 'playerIds'>;
@@ -37,8 +37,13 @@ export async function retireTeam(db: Db, id: string): Promise<void> {
   await db.updateTable('teams').set({ deleted: 1 }).where('id', '=', id).execute();
 }
 
-export const playerIdsOfTeam = prepared((db, { teamId }: { teamId: string }) =>
-  db.selectFrom('teamPlayers').select('playerId').where('teamId', '=', teamId).orderBy('playerId'),
+export const playersOfTeams = preparedForIds((db, teamIds) =>
+  db
+    .selectFrom('teamPlayers')
+    .selectAll()
+    .where('teamId', 'in', teamIds)
+    .orderBy('teamId')
+    .orderBy('playerId'),
 );
 
 type MembershipTable = 'teamPlayers' | 'teamsLeft';

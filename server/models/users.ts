@@ -3,7 +3,15 @@ import type { Named, Page } from '../../domain/contract/fields';
 import type { Day } from '../../domain/rules/calendar';
 import { type Role, ROLES } from '../../domain/rules/roles';
 import { nameKey, nameWords } from '../../domain/rules/text';
-import { AFTER_EVERY_ID, newId, PAGE_QUERY_LIMIT, prepared, preparedOne, toPage } from './queries';
+import {
+  AFTER_EVERY_ID,
+  newId,
+  PAGE_QUERY_LIMIT,
+  prepared,
+  preparedForIds,
+  preparedOne,
+  toPage,
+} from './queries';
 import type { Db, Tables } from './tables';
 
 export const PERSON_COLUMNS = [
@@ -39,6 +47,10 @@ export function toNamed({ id, name }: { id: string; name: string | null }): Name
 
 export const findPerson = preparedOne((db, { id }: { id: string }) =>
   db.selectFrom('users').select(PERSON_COLUMNS).where('id', '=', id).where('deleted', '=', 0),
+);
+
+export const namesOf = preparedForIds((db, ids) =>
+  db.selectFrom('users').select(['id', 'name']).where('id', 'in', ids),
 );
 
 export const findLogin = preparedOne((db, { email }: { email: string }) =>

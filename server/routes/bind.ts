@@ -60,8 +60,12 @@ function answer(response: Response, output: unknown): void {
     .end(body);
 }
 
+function resourceOf(path: string): string {
+  return path.split('/', 2)[1]?.toLowerCase() ?? '';
+}
+
 /** Every route comes from the contract, so none exists without its access check and validation. */
-export function contractRouters(services: Services): Map<string, Router> {
+export function contractRouter(services: Services): RequestHandler {
   const expireOverdue = expiryWatch(services);
 
   function serve(name: EndpointName): RequestHandler {
@@ -81,10 +85,12 @@ export function contractRouters(services: Services): Map<string, Router> {
   const routers = new Map<string, Router>();
   for (const name of Object.keys(contract) as EndpointName[]) {
     const { method, path } = contract[name];
-    const [, resource, ...rest] = path.split('/');
-    const router = routers.get(`/${resource}`) ?? Router();
-    routers.set(`/${resource}`, router);
-    router[method.toLowerCase() as Lowercase<Endpoint['method']>](`/${rest.join('/')}`, serve(name));
+    const router = routers.get(resourceOf(path)) ?? Router();
+    routers.set(resourceOf(path), router);
+    router[method.toLowerCase() as Lowercase<Endpoint['method']>](path, serve(name));
   }
-  return routers;
+  return (request, response, next) => {
+    const router = routers.get(resourceOf(request.path));
+    return router ? router(request, response, next) : next();
+  };
 }

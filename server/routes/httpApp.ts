@@ -3,7 +3,7 @@ import express, { type Express, type RequestHandler } from 'express';
 import helmet from 'helmet';
 import type { Services } from '../actions/context';
 import { notFound } from '../actions/refusal';
-import { contractRouters } from './bind';
+import { contractRouter } from './bind';
 import { answerFailures } from './failures';
 import { serveFlyer } from './media';
 import { webAppRouter } from './webApp';
@@ -42,7 +42,7 @@ export function createHttpApp(services: Services, webFolder: string): Express {
     .set('trust proxy', services.settings.trustedProxies);
   // Sign-in is by bearer token and never by cookie, so another origin gains nothing by calling.
   app.use(cors({ maxAge: 7200 }), basicHeaders);
-  for (const [path, router] of contractRouters(services)) app.use(path, router);
+  app.use(contractRouter(services));
   app.get('/media/:name', serveFlyer(services));
   app.use('/app', pageHeaders, webAppRouter(webFolder));
   app.get('/', (_request, response) => response.redirect('/app/'));
