@@ -2,7 +2,7 @@ import { readFileSync } from 'node:fs';
 import type { Page } from '@playwright/test';
 import { prepareZXingModule, readBarcodes } from 'zxing-wasm/reader';
 import { passOf } from '../support/passes';
-import { button, expect, expectSoundScreen, signInAs, test } from './support';
+import { button, expect, expectSoundScreen, shown, signInAs, test } from './support';
 import { cutOffServer } from './support/desk';
 
 prepareZXingModule({
@@ -32,10 +32,21 @@ test('passes that were never opened can be read offline after a restart', async 
   expect(requests.join()).not.toContain('.wasm');
 });
 
-test('a reissued pass replaces the one on screen', async ({ page, facility }) => {
+test('a pass that staff reissue from People replaces the one on screen', async ({
+  page,
+  newDevice,
+  facility,
+}) => {
   const dana = await facility.member({ name: 'Dana Ruiz' });
   await signInAs(page, dana, 'pass');
   await expect.poll(() => codeOnScreen(page, 'Dana Ruiz')).toBe(await passOf(dana));
-  await (await facility.staff()).call('reissuePass', { id: dana.id });
+  const old = await passOf(dana);
+
+  const desk = await newDevice();
+  await signInAs(desk, await facility.staff(), `staff/people/${dana.id}`);
+  await button(desk, 'Reissue pass').click();
+  await button(desk, 'Reissue').click();
+  await expect(shown(desk, 'The old one is inactive')).toBeVisible();
+  expect(await passOf(dana)).not.toBe(old);
   await expect.poll(() => codeOnScreen(page, 'Dana Ruiz')).toBe(await passOf(dana));
 });

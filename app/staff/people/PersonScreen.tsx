@@ -13,6 +13,7 @@ import { formatDay } from '@/domain/rules/calendar';
 import { formatPhone } from '@/domain/rules/phone';
 import { usePerson } from '@/hooks/people';
 import { LoginTools } from './LoginTools';
+import { ReissuePass } from './ReissuePass';
 
 export default function PersonScreen({ route, navigation }: ScreenProps<'StaffPerson'>): ReactElement {
   const query = usePerson(route.params.userId);
@@ -36,6 +37,7 @@ export default function PersonScreen({ route, navigation }: ScreenProps<'StaffPe
             </Stack>
             <Button label="Correct name or date" variant="pale" onPress={() => setEditing(true)} />
             {editing && <EditPlayerSheet player={person} onClose={() => setEditing(false)} />}
+            <ReissuePass personId={person.id} />
             {person.email ? <LoginTools key={person.id} person={person} /> : null}
             {person.guardians.length > 0 && (
               <GuardianList player={{ id: person.id, name }} guardians={person.guardians} removable />
