@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
-import { BirthDateField } from '@/components/BirthDateField';
+import { PlayerFields } from '@/app/teams/PlayerFields';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
-import { Field } from '@/components/ui/Field';
 import { boxesFromDay } from '@/domain/rules/birthDateBoxes';
 import { useBirthDateReader } from '@/hooks/birthDate';
 import { useUpdatePlayer } from '@/hooks/family';
@@ -34,20 +33,7 @@ export function EditPlayerSheet({ player, onClose }: Props): ReactElement {
       error={form.message}
       onConfirm={form.submit}
     >
-      <Field
-        label="Name"
-        autoCapitalize="words"
-        autoComplete="off"
-        autoCorrect={false}
-        {...form.field('name')}
-      />
-      <BirthDateField
-        label="Date of birth"
-        value={form.values.dob}
-        onChange={(dob) => form.set('dob', dob)}
-        error={form.errors.dob}
-        onSubmit={form.submit}
-      />
+      <PlayerFields form={form} />
     </ConfirmSheet>
   );
 }

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { ENTRY_STATES } from '@/app/registration/entryStates';
 import { PaymentActions } from '@/app/staff/payments/PaymentActions';
 import { StaffHistory } from '@/app/staff/payments/StaffHistory';
 import { ConfirmButton } from '@/components/ConfirmButton';
@@ -7,20 +8,12 @@ import { Card } from '@/components/ui/Card';
 import { PersonRow } from '@/components/ui/PersonRow';
 import { Row } from '@/components/ui/Row';
 import { SectionTitle } from '@/components/ui/SectionTitle';
-import type { StatusProps } from '@/components/ui/Status';
-import { Status } from '@/components/ui/Status';
+import { Status, type StatusProps } from '@/components/ui/Status';
 import { Text } from '@/components/ui/Text';
 import type { StaffEntry } from '@/domain/contract/registrations';
 import { formatDay } from '@/domain/rules/calendar';
 import { countOf } from '@/domain/rules/text';
 import { useCancelEntry } from '@/hooks/registrations';
-
-const STATUSES: Record<StaffEntry['status'], StatusProps> = {
-  pending_payment: { kind: 'waiting', label: 'Pending payment' },
-  registered: { kind: 'good', label: 'Registered' },
-  failed: { kind: 'bad', label: 'Failed' },
-  cancelled: { kind: 'plain', label: 'Cancelled' },
-};
 
 function statusesOf({ eligible, reason, age, signedBy }: StaffEntry['players'][number]): StatusProps[] {
   return [
@@ -40,7 +33,7 @@ export function EntryCard({
   const cancel = useCancelEntry();
   return (
     <Card gap="sm">
-      <SectionTitle title={teamName} trailing={<Status {...STATUSES[status]} />} />
+      <SectionTitle title={teamName} trailing={<Status {...ENTRY_STATES[status]} />} />
       <Text variant="small" tone="quiet">
         {ownerName} · {countOf(players.length, 'player')}
         {cancelReason ? ` · ${cancelReason}` : ''}
