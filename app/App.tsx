@@ -1,8 +1,7 @@
 import { hideAsync, preventAutoHideAsync } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { type ReactElement, useEffect, useState } from 'react';
-import { Platform, StyleSheet } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { Platform } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { enableScreens } from 'react-native-screens';
 import { Column } from '@/components/ui/Column';
@@ -36,21 +35,17 @@ export function App(): ReactElement | null {
 
   if (!ready) return null;
   return (
-    <GestureHandlerRootView style={styles.root}>
-      <SafeAreaProvider>
-        <StatusBar style="light" />
-        <Column>
-          {session ? (
-            <AccountCache key={session.token} session={session}>
-              <MemberNavigator />
-            </AccountCache>
-          ) : (
-            <EntryNavigator />
-          )}
-        </Column>
-      </SafeAreaProvider>
-    </GestureHandlerRootView>
+    <SafeAreaProvider>
+      <StatusBar style="light" />
+      <Column>
+        {session ? (
+          <AccountCache key={session.token} session={session}>
+            <MemberNavigator />
+          </AccountCache>
+        ) : (
+          <EntryNavigator />
+        )}
+      </Column>
+    </SafeAreaProvider>
   );
 }
-
-const styles = StyleSheet.create({ root: { flex: 1 } });
