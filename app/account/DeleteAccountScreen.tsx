@@ -25,6 +25,7 @@ export function DeleteAccountScreen(): ReactElement {
             <Card variant="grey">
               <Text variant="label">Removed for good</Text>
               <Text>Your login, name, date of birth and phone number.</Text>
+              <Text>Your messages, requests and coming bookings. Ask at the front desk for any refund.</Text>
               <NameList lead="Children with no other guardian" of={childrenRemoved} />
               <NameList lead="Your teams" of={teamsRemoved} />
             </Card>

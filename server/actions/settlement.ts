@@ -3,7 +3,7 @@ import { formatMoney } from '../../domain/rules/money';
 import { UNPAID_HOLD } from '../../domain/rules/registration';
 import { insertStaffAction, type PaymentRow, paymentsForItem, updatePayment } from '../models/payments';
 import { newId } from '../models/queries';
-import { shownName } from '../models/users';
+import { findPerson, shownName } from '../models/users';
 import type { Caller, Transaction } from './context';
 import { alertStaff, notify } from './notify';
 import { isUnpaid, type Payable } from './payable';
@@ -37,7 +37,9 @@ export function recordStaffAction(
 async function markRefundDue(tx: Transaction, id: string): Promise<PaymentRow> {
   const payment = await changePayment(tx, id, { status: 'paid', refundDue: 1 });
   const about = { body: describePayment(payment), linkId: id };
-  await alertStaff(tx, { type: 'refund_due', title: 'A refund is due', ...about });
+  // Named here, because the payer may be deleting their account.
+  const payer = shownName((await findPerson(tx.db, { id: payment.userId }))?.name ?? null);
+  await alertStaff(tx, { type: 'refund_due', title: `A refund is due to ${payer}`, ...about });
   await notify(tx, [payment.userId], { type: 'payment_changed', title: 'We owe you a refund', ...about });
   return payment;
 }
