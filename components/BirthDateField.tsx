@@ -25,6 +25,8 @@ const BOXES = [
 // Browsers and phones name the same hint differently.
 const AUTOFILL = Platform.OS === 'web' ? 'bday' : 'birthdate';
 const ONE_ROW_FROM = 220;
+// Below this, a third of the row cannot hold the word Month at large text.
+const EQUAL_BOXES_FROM = 375;
 
 interface Props {
   /** Start from `boxesFromDay(dob)`, and read the answer with `readBirthDate(value, today)`. */
@@ -67,7 +69,10 @@ export function BirthDateField({
       {label ? <Text variant="label">{label}</Text> : null}
       <View style={stacked ? styles.stacked : styles.row}>
         {BOXES.map(({ box, next, ...words }) => [
-          <View key={box} style={!stacked && styles[box]}>
+          <View
+            key={box}
+            style={!stacked && (box === 'month' && width < EQUAL_BOXES_FROM ? styles.wideBox : styles.box)}
+          >
             <Field
               {...words}
               ref={(input) => void (inputs.current[box] = input)}
@@ -110,8 +115,7 @@ export function BirthDateField({
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'flex-end', gap: space.xs },
   stacked: { gap: space.sm },
-  month: { flex: 9 },
-  day: { flex: 5.5 },
-  year: { flex: 7.5 },
+  box: { flex: 1 },
+  wideBox: { flex: 1.4 },
   slash: { height: sizes.field, justifyContent: 'center' },
 });

@@ -7,6 +7,7 @@ test.each([
   ['E\u0301mile “Junior”', 'E\u0301J'],
   ['𠮷田 太郎', '𠮷太'],
   ['🏀 Kai Begay', 'KB'],
+  ['Heat 10U', 'H'],
   ['', ''],
 ])('the initials of "%s" are "%s"', (name, expected) => {
   expect(initials(name)).toBe(expected);
