@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
+import { EditPlayerSheet } from '@/app/family/EditPlayerSheet';
 import { FailureNotice } from '@/components/FailureNotice';
 import { InviteSheet } from '@/components/InviteSheet';
 import { PersonRow } from '@/components/ui/PersonRow';
@@ -9,7 +10,6 @@ import { formatDay } from '@/domain/rules/calendar';
 import { type Fix, nextFix } from '@/domain/rules/rosterCheck';
 import type { EntryPlan } from '@/hooks/entryPlan';
 import { useRemindFamily } from '@/hooks/teams';
-import { CorrectPlayerSheet } from './CorrectPlayerSheet';
 import { playerStatuses } from './playerStatuses';
 
 interface Props {
@@ -94,7 +94,7 @@ export function PlayerRow({ player, plan, everyFix }: Props): ReactElement {
       }
     >
       <FailureNotice error={remind.error} />
-      {sheet === 'correct' && <CorrectPlayerSheet player={player} onClose={() => setSheet(null)} />}
+      {sheet === 'correct' && <EditPlayerSheet player={player} onClose={() => setSheet(null)} />}
       {sheet === 'invite' && <InviteSheet player={player} onClose={() => setSheet(null)} />}
     </PersonRow>
   );
