@@ -81,14 +81,20 @@ const OPENS = {
 test('a tap on each type marks it read and opens its item', async ({ page, facility }) => {
   test.slow();
   const staff = await facility.staff();
-  for (const type of [...ALERT_TYPES, ...NOTICE_TYPES]) {
+  const types = [...ALERT_TYPES, ...NOTICE_TYPES];
+  for (const type of types.toReversed()) {
     const record = { id: newId(), userId: staff.id, type, title: type, body: 'About', linkId: 'linked' };
     await facility.services.writer((db) => insertNotification(db, { ...record, createdAt: Date.now() }));
-    await signInAs(page, staff, 'notifications');
-    await button(page, new RegExp(`^${type} `)).click();
-    await expect.soft(page).toHaveURL(`/app/${OPENS[type]}`, { timeout: 3000 });
-    await expect.poll(() => staff.call('countUnread')).toEqual({ count: 0 });
   }
+  await signInAs(page, staff, 'notifications');
+  for (const type of types) {
+    await button(page, new RegExp(`^${type} `)).click();
+    await expect(page).toHaveURL(`/app/${OPENS[type]}`);
+    if (type === 'roles_changed') await button(page, 'Notifications').click();
+    else if (type !== 'announcement') await button(page, 'Back to Notifications').click();
+    await expect(page).toHaveURL('/app/notifications');
+  }
+  await expect.poll(() => staff.call('countUnread')).toEqual({ count: 0 });
 });
 
 test('a tap on a push opens its item and marks it read', async ({ page, facility }) => {
