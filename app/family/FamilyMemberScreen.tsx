@@ -1,6 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { FamilyInviteButton } from '@/app/invites/FamilyInviteButton';
 import type { ScreenProps } from '@/app/navigation/types';
+import { EditPlayerSheet } from '@/components/EditPlayerSheet';
 import { Loaded } from '@/components/Loaded';
 import { Page } from '@/components/Page';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -14,7 +15,6 @@ import { isAdult, LOGIN_AGE } from '@/domain/rules/age';
 import { birthDateReadBack } from '@/domain/rules/birthDateBoxes';
 import { useFamily } from '@/hooks/family';
 import { useToday } from '@/hooks/useToday';
-import { EditPlayerSheet } from './EditPlayerSheet';
 import { GuardianList } from './GuardianList';
 import { MemberTeams } from './MemberTeams';
 

@@ -1,10 +1,9 @@
 import { type ReactElement, useState } from 'react';
 import type { ScreenProps } from '@/app/navigation/types';
-import { BirthDateField } from '@/components/BirthDateField';
 import { DiscardGuard } from '@/components/DiscardGuard';
 import { Page } from '@/components/Page';
+import { PlayerFields } from '@/components/PlayerFields';
 import { Button } from '@/components/ui/Button';
-import { Field } from '@/components/ui/Field';
 import { Notice } from '@/components/ui/Notice';
 import { PersonRow } from '@/components/ui/PersonRow';
 import { Stack } from '@/components/ui/Stack';
@@ -63,20 +62,7 @@ export function AddChildScreen({ navigation }: ScreenProps<'AddChild'>): ReactEl
       ))}
       {asking && (
         <>
-          <Field
-            label="Child’s name"
-            autoCapitalize="words"
-            autoComplete="off"
-            autoCorrect={false}
-            {...form.field('name')}
-          />
-          <BirthDateField
-            label="Child’s date of birth"
-            value={form.values.dob}
-            onChange={(dob) => form.set('dob', dob)}
-            error={form.errors.dob}
-            onSubmit={form.submit}
-          />
+          <PlayerFields form={form} of="Child" />
           <Notice kind="error" message={form.message} />
           <Text variant="small" tone="quiet">
             Coaches see your child’s name and age, never the date of birth.

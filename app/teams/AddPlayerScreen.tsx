@@ -4,6 +4,7 @@ import { DiscardGuard } from '@/components/DiscardGuard';
 import { InviteSheet } from '@/components/InviteSheet';
 import { Loaded } from '@/components/Loaded';
 import { Page } from '@/components/Page';
+import { PlayerFields } from '@/components/PlayerFields';
 import { Button } from '@/components/ui/Button';
 import { ChipRow } from '@/components/ui/ChipRow';
 import { Field } from '@/components/ui/Field';
@@ -15,11 +16,11 @@ import type { Player } from '@/domain/contract/players';
 import { LIMITS } from '@/domain/limits';
 import { boxesFromDay } from '@/domain/rules/birthDateBoxes';
 import { useHasCoachTools } from '@/hooks/account';
+import { useOptionalBirthDate } from '@/hooks/birthDate';
 import { useFamily } from '@/hooks/family';
 import { useAddTeamPlayer, usePlayerSearch } from '@/hooks/teams';
 import { useForm } from '@/hooks/useForm';
 import { CandidateRow } from './CandidateRow';
-import { PlayerFields, useOptionalBirthDate } from './PlayerFields';
 
 const SOURCES = [
   { value: 'new', label: 'New player' },

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
-import { EditPlayerSheet } from '@/app/family/EditPlayerSheet';
+import { EditPlayerSheet } from '@/components/EditPlayerSheet';
 import { FailureNotice } from '@/components/FailureNotice';
 import { InviteSheet } from '@/components/InviteSheet';
 import { PersonRow } from '@/components/ui/PersonRow';

@@ -5,7 +5,7 @@ import { facilityDay, HOUR } from './facilityTime';
 import { matchup } from './games';
 
 export const DAYS_PER_PAGE = 366;
-export const UP_NEXT_COUNT = 3;
+const UP_NEXT_COUNT = 3;
 /** A game stays on Home this long after its start, for those who are running late. */
 export const GAME_LENGTH = HOUR;
 

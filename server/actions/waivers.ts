@@ -4,6 +4,7 @@ import { isAdult } from '../../domain/rules/age';
 import type { Day } from '../../domain/rules/calendar';
 import { isStaff } from '../../domain/rules/roles';
 import { sameName } from '../../domain/rules/text';
+import { guardianIdsOf } from '../models/guardianships';
 import { childPlayers, type PlayerRow } from '../models/players';
 import { AFTER_EVERY_ID, newId, toPage } from '../models/queries';
 import { shownName, toNamed } from '../models/users';
@@ -17,7 +18,6 @@ import {
 import type { Caller, Reading, Transaction } from './context';
 import { personChanged } from './notify';
 import { canSign, isFamily, requirePlayer, validWaiverId } from './playerViews';
-import { guardianIdsOf } from '../models/guardianships';
 import { brokenRule, conflict, notFound } from './refusal';
 
 export async function publishWaiver(

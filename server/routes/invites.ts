@@ -1,8 +1,8 @@
 import type { inviteEndpoints } from '../../domain/contract/invites';
+import { transact } from '../actions/context';
 import { acceptInvite, createInvite, previewInvite } from '../actions/invites';
 import { limitGuesses } from './guesses';
 import { type Handlers, publicOrigin, reads, writes } from './handlers';
-import { transact } from '../actions/context';
 
 export const inviteRoutes: Handlers<typeof inviteEndpoints> = {
   async createInvite(call, { id }) {

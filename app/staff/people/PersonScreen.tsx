@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
-import { EditPlayerSheet } from '@/app/family/EditPlayerSheet';
 import { GuardianList } from '@/app/family/GuardianList';
 import type { ScreenProps } from '@/app/navigation/types';
+import { EditPlayerSheet } from '@/components/EditPlayerSheet';
 import { Loaded } from '@/components/Loaded';
 import { Page } from '@/components/Page';
 import { Button } from '@/components/ui/Button';

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { PlayerFields } from '@/app/teams/PlayerFields';
-import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { boxesFromDay } from '@/domain/rules/birthDateBoxes';
-import { useBirthDateReader } from '@/hooks/birthDate';
+import { useBirthDateReader, useOptionalBirthDate } from '@/hooks/birthDate';
 import { useUpdatePlayer } from '@/hooks/family';
 import { useForm } from '@/hooks/useForm';
+import { PlayerFields } from './PlayerFields';
+import { ConfirmSheet } from './ui/ConfirmSheet';
 
 interface Props {
   player: { id: string; name: string | null; dob?: string | null };
@@ -12,7 +12,9 @@ interface Props {
 }
 
 export function EditPlayerSheet({ player, onClose }: Props): ReactElement {
-  const read = useBirthDateReader();
+  const [required, optional] = [useBirthDateReader(), useOptionalBirthDate()];
+  // A date that is set can be changed, but not emptied.
+  const read = player.dob ? required : optional;
   const form = useForm(
     useUpdatePlayer(),
     { name: player.name ?? '', dob: boxesFromDay(player.dob ?? null) },
@@ -26,7 +28,7 @@ export function EditPlayerSheet({ player, onClose }: Props): ReactElement {
     <ConfirmSheet
       visible
       onClose={onClose}
-      title="Edit details"
+      title={player.name ?? 'Edit details'}
       confirmLabel="Save"
       busyLabel="Saving"
       busy={form.busy}
