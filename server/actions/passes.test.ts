@@ -1,3 +1,4 @@
+import { VISIT_LENGTH } from '../../domain/rules/checkIn';
 import { facilityForEachTest } from '../../tests/support/facility';
 import { passOf, scanOf, syncScansOf } from '../../tests/support/passes';
 import { hashPass } from '../adapters/secrets';
@@ -64,6 +65,23 @@ test('reissuing ends the old pass', async () => {
   await staff.call('reissuePass', { id: member.id });
   expect([await stateOf(old), await stateOf(await passOf(member))]).toEqual(['rejected', 'synced']);
   expect((await staff.call('listActivePasses', { hash: hashPass(old) })).items).toEqual([]);
+});
+
+test('the desk’s list follows each change at once', async () => {
+  const [member, staff] = [await facility.member(), await facility.staff()];
+  const listed = async () => {
+    const hash = hashPass(await passOf(member));
+    return (await staff.call('listActivePasses')).items.find((pass) => pass.hash === hash);
+  };
+  expect(await listed()).toMatchObject({ name: member.name, checkedInAt: null });
+  await member.call('updateMe', { name: 'Ray Begay' });
+  expect(await listed()).toMatchObject({ name: 'Ray Begay' });
+  await staff.call('reissuePass', { id: member.id });
+  expect(await listed()).toMatchObject({ checkedInAt: null });
+  await stateOf(await passOf(member));
+  expect(await listed()).toMatchObject({ checkedInAt: facility.clock.now() });
+  facility.clock.advance(VISIT_LENGTH);
+  expect(await listed()).toMatchObject({ checkedInAt: null });
 });
 
 test('deleting an account ends its passes and takes its names out of the log', async () => {

@@ -1,7 +1,9 @@
 import type { Input, Output } from '../../domain/contract';
 import { VISIT_LENGTH } from '../../domain/rules/checkIn';
+import { MINUTE } from '../../domain/rules/facilityTime';
 import { activePassByHash, activePassesAfter, PASS_PAGE_SIZE, passesOfFamily } from '../models/passes';
 import type { Caller, Reading, Transaction } from './context';
+import { keptAnswers } from './keptAnswers';
 import { personChanged } from './notify';
 import { endPass, issuePass } from './passIssue';
 import { requirePerson } from './persons';
@@ -11,9 +13,8 @@ export async function listMyPasses({ db }: Reading, caller: Caller): Promise<Out
   return { items: passes.map((pass) => ({ ...pass, active: true })), next: null };
 }
 
-export async function listActivePasses(
+async function readPassPage(
   { db, now }: Reading,
-  _staff: Caller,
   { hash, cursor = '' }: Input<'listActivePasses'>,
 ): Promise<Output<'listActivePasses'>> {
   const window = { after: now - VISIT_LENGTH, before: now + VISIT_LENGTH };
@@ -22,6 +23,20 @@ export async function listActivePasses(
     : activePassesAfter(db, { ...window, cursor }));
   const items = rows.slice(0, PASS_PAGE_SIZE);
   return { items, next: rows.length > items.length ? (items.at(-1)?.hash ?? null) : null };
+}
+
+const keptPassPage = keptAnswers(['passList', 'people', 'checkIns']);
+
+/** A kept page may name a visit that ended in the last minute, which the phone passes over by its time. */
+export async function listActivePasses(
+  view: Reading,
+  _staff: Caller,
+  input: Input<'listActivePasses'>,
+): Promise<Output<'listActivePasses'> | Buffer> {
+  if (input.hash) return readPassPage(view, input);
+  return keptPassPage(view.services, [Math.floor(view.now / MINUTE), input.cursor], () =>
+    readPassPage(view, input),
+  );
 }
 
 export async function reissuePass(

@@ -6,6 +6,11 @@ import type { Logger } from 'pino';
 import type { Db } from '../models/tables';
 import { type Settings, StartupError } from './settings';
 
+/** SQLite plans a statement afresh on every run when a bare parameter is its LIMIT or a LIKE pattern. */
+function withFixedPlan(sql: string): string {
+  return sql.replace(/\b(limit|like) \?/g, '$1 (select ?)');
+}
+
 /** Names a row's values here, which takes a third less time than letting the driver do it. */
 function withQuickRows(statement: Sqlite.Statement): SqliteStatement {
   if (!statement.reader) return statement;
@@ -39,7 +44,8 @@ function sqliteDialect(file: string): Dialect {
   const statements = new LRUCache<string, SqliteStatement>({
     max: 500,
     // Locking at once makes a write wait for a command run beside the server, where it would fail midway.
-    memoMethod: (sql) => withQuickRows(sqlite.prepare(sql === 'begin' ? 'begin immediate' : sql)),
+    memoMethod: (sql) =>
+      withQuickRows(sqlite.prepare(sql === 'begin' ? 'begin immediate' : withFixedPlan(sql))),
   });
   // On a full disk SQLite rolls back by itself, and the error of a second rollback would hide that cause.
   const prepare = (sql: string): SqliteStatement =>

@@ -24,7 +24,7 @@ type Handler<In, Out> = (call: Call, input: In) => Promise<Out | Buffer>;
 export type Handlers<Group> = { [Name in keyof Group & EndpointName]: Handler<Input<Name>, Output<Name>> };
 
 export function reads<In, Out>(
-  action: (view: Reading, caller: Caller, input: In) => Promise<Out>,
+  action: (view: Reading, caller: Caller, input: In) => Promise<Out | Buffer>,
 ): Handler<In, Out> {
   return ({ services, caller }, input) => action(reading(services), caller, input);
 }
