@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { formatInstant } from '@/domain/rules/facilityTime';
 import { UNPAID_HOLD } from '@/domain/rules/registration';
+import { useRefreshWhenOverdue } from '@/hooks/payments';
 import { useNow } from '@/hooks/useNow';
 import { Text } from './ui/Text';
 
@@ -17,6 +18,7 @@ function holdWords(expiresAt: number, now: number): string {
 /** How long an unpaid entry or booking stands. */
 export function HoldCountdown({ expiresAt }: { expiresAt: number }): ReactElement {
   const now = useNow(SECOND);
+  useRefreshWhenOverdue(now >= expiresAt);
   return (
     <Text role="timer" variant="strong" tone="waiting">
       {holdWords(expiresAt, now)}

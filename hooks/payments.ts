@@ -1,4 +1,5 @@
 import { useMutation, type UseMutationResult, useQueryClient } from '@tanstack/react-query';
+import { useEffect } from 'react';
 import type { DeskPayment, ItemType, OwnPayment, PaymentOutcome } from '@/domain/contract/payments';
 import type { ApiError } from '@/services/ApiError';
 import { refreshTopics } from '@/services/cache';
@@ -34,4 +35,12 @@ export function useDeskPaymentChange<Name extends 'confirmPayment' | 'voidPaymen
   name: Name,
 ): Write<Name> {
   return useWrite(name, ['payments', 'registrations', 'bookings']);
+}
+
+/** Fetches an item again as its hold runs out, which is sooner than the server's scheduler would tell of it. */
+export function useRefreshWhenOverdue(overdue: boolean): void {
+  const cache = useQueryClient();
+  useEffect(() => {
+    if (overdue) void refreshTopics(cache, ['registrations', 'bookings']);
+  }, [cache, overdue]);
 }

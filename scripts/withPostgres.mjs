@@ -29,6 +29,8 @@ if (process.env.TEST_DATABASE_URL) {
       cwd: folder,
       stdio: ['ignore', 'ignore', 'inherit'],
     });
+  // Ctrl-C ends the command, and this script stays to stop the database.
+  process.on('SIGINT', () => undefined);
   try {
     postgres('initdb', '--username=tipoff', '--auth=trust', '--encoding=UTF8', '--no-sync');
     postgres('pg_ctl', 'start', '--wait', '--log=server.log', '-o', `-k ${folder} -h '' -c fsync=off`);

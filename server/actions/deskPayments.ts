@@ -62,15 +62,18 @@ export async function confirmPayment(
 ): Promise<Payment> {
   const before = await requirePayment(tx, caller, id);
   const after = await settleAsPaid(tx, PAYABLES[before.itemType], before);
-  if (after.status !== before.status) await recordStaffAction(tx, caller, id, 'confirmed');
+  if (after.status !== before.status) {
+    await recordStaffAction(tx, caller, id, 'confirmed');
+    if (!after.refundDue) await tellPayer(tx, after, 'Payment received');
+  }
   return toPayment(after);
 }
 
-function tellPayer(tx: Transaction, payment: PaymentRow, title: string, reason: string): Promise<void> {
+function tellPayer(tx: Transaction, payment: PaymentRow, title: string, reason?: string): Promise<void> {
   return notify(tx, [payment.userId], {
     type: 'payment_changed',
     title,
-    body: `${describePayment(payment)}: ${reason}`,
+    body: describePayment(payment) + (reason ? `: ${reason}` : ''),
     linkId: payment.id,
   });
 }

@@ -88,9 +88,10 @@ describe('at the front desk', () => {
   });
 
   test('a second confirmation changes nothing, a void cannot undo it, and the record names who did it', async () => {
-    const { staff, desk, entry } = await unpaidEntry();
+    const { staff, coach, desk, entry } = await unpaidEntry();
     const payment = await desk();
     await Promise.all([staff.call('confirmPayment', payment), staff.call('confirmPayment', payment)]);
+    expect((await coach.call('listNotifications')).items).toMatchObject([{ title: 'Payment received' }]);
     expect((await staff.refused('voidPayment', { id: payment.id, reason: 'Late' })).code).toBe(
       'already_paid',
     );

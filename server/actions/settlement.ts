@@ -65,12 +65,6 @@ export async function settleAsPaid(
   const paid = await changePayment(tx, payment.id, { status: 'paid' });
   await payable.markPaid(tx, item.id, paid.id);
   await closeDeskPayments(tx, item.id);
-  await notify(tx, [paid.userId], {
-    type: 'payment_changed',
-    title: 'Payment received',
-    body: describePayment(paid),
-    linkId: paid.id,
-  });
   return paid;
 }
 
