@@ -21,5 +21,6 @@ for (const name of readdirSync(OUTPUT, { recursive: true })) {
   const file = join(OUTPUT, name);
   const bytes = readFileSync(file);
   writeFileSync(`${file}.gz`, gzipSync(bytes, { level: 9 }));
-  writeFileSync(`${file}.br`, brotliCompressSync(bytes, { params: { [constants.BROTLI_PARAM_QUALITY]: 9 } }));
+  const params = { [constants.BROTLI_PARAM_QUALITY]: name.endsWith('.js') ? 11 : 9 };
+  writeFileSync(`${file}.br`, brotliCompressSync(bytes, { params }));
 }
