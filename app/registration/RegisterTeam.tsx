@@ -13,6 +13,8 @@ import type { Registration } from '@/domain/contract/registrations';
 import type { Team } from '@/domain/contract/teams';
 import type { Tournament } from '@/domain/contract/tournaments';
 import { describeBlockers, isPastDeadline } from '@/domain/rules/registration';
+import type { RosterCheck } from '@/domain/rules/rosterCheck';
+import { countOf } from '@/domain/rules/text';
 import { useEntryPlan } from '@/hooks/entryPlan';
 import { usePay } from '@/hooks/payments';
 import { useRegister } from '@/hooks/registrations';
@@ -26,6 +28,13 @@ interface Props {
   linkedDivisionId?: string;
   teamChoice: ReactNode;
   onEntered: (registrationId: string) => void;
+}
+
+/** Why Register is off, since the rows that say so may be out of sight. */
+function stillToDo({ unfit, unsigned, ownerUnsigned }: RosterCheck): string | null {
+  if (unfit.length > 0) return `First fix or leave off ${countOf(unfit.length, 'player')}.`;
+  if (ownerUnsigned) return 'First sign your own waiver, in step 2.';
+  return unsigned.length > 0 ? `Waiting for ${countOf(unsigned.length, 'signature')}, in step 2.` : null;
 }
 
 export function RegisterTeam({
@@ -65,6 +74,7 @@ export function RegisterTeam({
     );
   };
 
+  const toDo = division && check && !closed && !existingId ? stillToDo(check) : null;
   const footer = enteredBefore ? (
     <Button label="View entry" variant="black" onPress={() => onEntered(enteredBefore)} />
   ) : (
@@ -77,6 +87,11 @@ export function RegisterTeam({
         disabled={!division || !(check?.clear || existingId)}
         onPress={submit}
       />
+      {toDo && (
+        <Text variant="small" tone="quiet" align="center">
+          {toDo}
+        </Text>
+      )}
     </>
   );
 

@@ -35,6 +35,11 @@ export function TeamFooter({ plan }: { plan: EntryPlan }): ReactElement {
           })
         }
       />
+      {!division && (
+        <Text variant="small" tone="quiet" align="center">
+          Choose a division above to register.
+        </Text>
+      )}
       {held.length > 0 && (
         <Row justify="center">
           <Text
