@@ -30,11 +30,25 @@ function wording(forMe: boolean, childCount: number): { title: string; agreement
   };
 }
 
+function SignedPage({ onDone }: { onDone: () => void }): ReactElement {
+  return (
+    <Page title="Waiver" ghost="Sign" footer={<Button label="Done" variant="black" onPress={onDone} />}>
+      <EmptyState
+        icon="checkmark-circle"
+        iconTone="good"
+        title="Waiver signed"
+        line="Your copy is under Account, Waivers. Games will show on Home."
+      />
+    </Page>
+  );
+}
+
 export function SignWaiverScreen({ route, navigation }: ScreenProps<'SignWaiver'>): ReactElement {
   const waiver = useCurrentWaiver();
   const myId = useMe().data?.id;
   const scroller = useRef<ScrollView>(null);
   const [ticks, setTicks] = useState<Record<string, boolean>>({});
+  const [signed, setSigned] = useState(false);
   const { current, pending = [] } = waiver.data ?? {};
   const version = current?.version ?? 0;
 
@@ -58,12 +72,15 @@ export function SignWaiverScreen({ route, navigation }: ScreenProps<'SignWaiver'
         agreed: agreed === version,
       }),
       check: () => ({ signedForId: chosen.length === 0 ? 'Tick whom you are signing for.' : undefined }),
-      onSaved: () => navigation.goBack(),
+      // An invitation has only Home behind it, where nothing shows that the signature was taken.
+      onSaved: () => (route.params?.playerIds ? setSigned(true) : navigation.goBack()),
     },
   );
   const [firstVersion, setFirstVersion] = useState(0);
   if (firstVersion === 0 && version !== 0 && !waiver.isFetching) setFirstVersion(version);
   const replaced = firstVersion !== 0 && version !== firstVersion;
+
+  if (signed) return <SignedPage onDone={navigation.goBack} />;
 
   const sign = (): void => {
     scroller.current?.scrollToEnd();

@@ -30,6 +30,8 @@ test('a new parent goes from the link to a signed waiver, retyping nothing', asy
   await agree(page).click();
   await expectSoundScreen(page);
   await button(page, 'Sign').click();
+  await expect(heading(page, 'Waiver signed')).toBeVisible();
+  await button(page, 'Done').click();
   await expect(heading(page, /Hi, Dana/)).toBeVisible();
   expect(await roster()).toMatchObject([{ name: 'Eli Ruiz', waiverSigned: true }]);
 
