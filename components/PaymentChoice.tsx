@@ -32,7 +32,7 @@ export function PaymentChoice(choice: Props): ReactElement {
       )}
       {choice.value === 'desk' && (
         <Text variant="small" tone="quiet">
-          Pay at the front desk. Your place is held, and staff confirm it when they take the money.
+          Pay at the front desk. Your place is held, and staff record the payment when they take it.
         </Text>
       )}
     </Stack>

@@ -102,8 +102,15 @@ export async function refundPayment(
   if (payment.status !== 'paid') throw conflict('not_paid', 'No money has been recorded for this payment.');
   const refunded = await changePayment(tx, id, { status: 'refunded', refundDue: 0 });
   // One that was owed back paid for nothing that still stands.
-  if (!payment.refundDue) await cancelItem(tx, PAYABLES[payment.itemType], payment.itemId, reason);
+  const cancelled =
+    !payment.refundDue && (await cancelItem(tx, PAYABLES[payment.itemType], payment.itemId, reason));
   await recordStaffAction(tx, caller, id, 'refunded', reason);
-  await tellPayer(tx, payment, 'Your payment was refunded', reason);
+  const item = payment.itemType === 'booking' ? 'booking' : 'entry';
+  await tellPayer(
+    tx,
+    payment,
+    `Your payment was refunded${cancelled ? `, and the ${item} cancelled` : ''}`,
+    reason,
+  );
   return toPayment(refunded);
 }

@@ -158,9 +158,11 @@ test('cancelling a paid entry leaves a refund due, until staff record the refund
   });
 });
 
-test('a refund cancels the entry that it paid for', async () => {
-  const { staff, card, entry } = await unpaidEntry();
+test('a refund cancels the entry that it paid for, and the payer is told both', async () => {
+  const { staff, coach, card, entry } = await unpaidEntry();
   await staff.call('refundPayment', { id: (await card('paid')).id, reason: 'Team is sick' });
+  const [latest] = (await coach.call('listNotifications')).items;
+  expect(latest.title).toBe('Your payment was refunded, and the entry cancelled');
   expect(await entry()).toMatchObject({
     status: 'cancelled',
     payment: { status: 'refunded', refundDue: false },

@@ -39,8 +39,9 @@ export default function DeskPaymentsScreen({
       renderItem={(payment) => (
         <Card>
           <Text variant="strong">{payment.payerName}</Text>
+          <Text variant="small">{payment.itemLabel}</Text>
           <Text variant="small" tone="quiet">
-            {payment.itemLabel} · {formatInstant(payment.createdAt)}
+            Started {formatInstant(payment.createdAt)}
           </Text>
           <PaymentState payment={payment} />
           <StaffHistory history={payment.history} />

@@ -6,12 +6,13 @@ import { useDeskPaymentChange } from '@/hooks/payments';
 
 /** What staff can do to a payment in its present state. Put it in a `Row`. */
 export function PaymentActions({ payment }: { payment: DeskPayment }): ReactElement {
-  const { id, status, amountCents, payerName, itemLabel, refundDue } = payment;
+  const { id, status, method, amountCents, payerName, itemLabel, refundDue } = payment;
   const confirm = useDeskPaymentChange('confirmPayment');
   const cancel = useDeskPaymentChange('voidPayment');
   const refund = useDeskPaymentChange('refundPayment');
   const amount = formatMoney(amountCents);
   const about = `${payerName}, ${itemLabel}`;
+  const money = method === 'sandbox' ? 'It was a test, so hand nothing back' : 'Hand the money back first';
   return (
     <>
       {status === 'pending' && (
@@ -44,7 +45,7 @@ export function PaymentActions({ payment }: { payment: DeskPayment }): ReactElem
           accessibilityLabel={`Refund: ${about}`}
           title={`Refund ${amount}?`}
           needsReason
-          message={`${about}. Hand the money back first: this only records it${refundDue ? '' : ', and cancels what it paid for'}.`}
+          message={`${about}. ${money}: this only records it${refundDue ? '' : ', and cancels what it paid for'}.`}
           write={refund}
           input={(reason) => ({ id, reason })}
         />
