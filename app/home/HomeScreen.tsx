@@ -5,7 +5,7 @@ import { Page } from '@/components/Page';
 import { MenuRow } from '@/components/ui/MenuRow';
 import { Wordmark } from '@/components/ui/Wordmark';
 import { formatDay } from '@/domain/rules/calendar';
-import { useIsStaff, useMe } from '@/hooks/account';
+import { useFacility, useIsStaff, useMe } from '@/hooks/account';
 import { useToday } from '@/hooks/useToday';
 import { HeaderButtons } from './HeaderButtons';
 import { NowRunning } from './NowRunning';
@@ -15,11 +15,14 @@ import { UpNext } from './UpNext';
 export function HomeScreen({ navigation }: ScreenProps<'Tabs'>): ReactElement {
   const firstName = useMe().data?.name?.split(/\s/)[0];
   const staff = useIsStaff();
+  const facilityName = useFacility().data?.name;
   const today = useToday();
   return (
     <Page
       title={firstName ? `Hi, ${firstName}` : 'Hi there'}
-      line={formatDay(today, 'weekday')}
+      line={
+        facilityName ? `${facilityName} · ${formatDay(today, 'shortWeekday')}` : formatDay(today, 'weekday')
+      }
       ghost="Home"
       left={<Wordmark inverse />}
       right={<HeaderButtons />}
