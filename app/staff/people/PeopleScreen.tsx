@@ -4,6 +4,7 @@ import { PagedList } from '@/components/PagedList';
 import { Field } from '@/components/ui/Field';
 import { PersonRow } from '@/components/ui/PersonRow';
 import { SearchText } from '@/domain/contract/fields';
+import { formatDay } from '@/domain/rules/calendar';
 import { usePeople } from '@/hooks/people';
 
 export default function PeopleScreen({ navigation }: ScreenProps<'StaffPeople'>): ReactElement {
@@ -17,10 +18,10 @@ export default function PeopleScreen({ navigation }: ScreenProps<'StaffPeople'>)
       query={usePeople(search.data?.trim())}
       keyOf={({ id }) => id}
       empty={{ title: 'Nobody found', line: 'Try part of the name, or the whole email.' }}
-      renderItem={({ id, name, email, roles, coachRequested }) => (
+      renderItem={({ id, name, email, dob, roles, coachRequested }) => (
         <PersonRow
           name={name ?? 'No name yet'}
-          detail={[email ?? 'No login', ...roles].join(' · ')}
+          detail={[email ?? (dob ? `Born ${formatDay(dob)}` : 'No login'), ...roles].join(' · ')}
           statuses={coachRequested ? [{ kind: 'waiting', label: 'Asked to coach' }] : []}
           onPress={() => navigation.navigate('StaffPerson', { userId: id })}
         />

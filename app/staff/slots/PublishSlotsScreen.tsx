@@ -7,6 +7,7 @@ import { missingSpanParts, pickedSpan, SpanFields } from '@/components/SpanField
 import { Button } from '@/components/ui/Button';
 import { Field } from '@/components/ui/Field';
 import { Notice } from '@/components/ui/Notice';
+import { Row } from '@/components/ui/Row';
 import { Stack } from '@/components/ui/Stack';
 import { contract, type Sent } from '@/domain/contract';
 import { type BookingType, slotRun } from '@/domain/rules/booking';
@@ -77,13 +78,19 @@ export default function PublishSlotsScreen({
     >
       <BookingTypeChips value={form.values.type} onChange={(chosen) => form.set('type', chosen)} />
       <SpanFields form={form} names={SPAN} />
-      <Field label="Minutes per slot" inputMode="numeric" {...form.field('minutes')} />
-      <Field
-        label="Price per slot"
-        hint="In dollars. 0 is free."
-        inputMode="decimal"
-        {...form.field('priceCents')}
-      />
+      <Row wrap={false} align="flex-start">
+        <Stack grow>
+          <Field label="Minutes per slot" inputMode="numeric" {...form.field('minutes')} />
+        </Stack>
+        <Stack grow>
+          <Field
+            label="Price per slot"
+            hint="In dollars. 0 is free."
+            inputMode="decimal"
+            {...form.field('priceCents')}
+          />
+        </Stack>
+      </Row>
       <Notice kind="info" message={preview(form.values)} />
       <DiscardGuard unsaved={form.unsaved} />
     </Page>
