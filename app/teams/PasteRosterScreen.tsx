@@ -15,6 +15,9 @@ import { useAddTeamPlayerList } from '@/hooks/teams';
 import { useForm } from '@/hooks/useForm';
 import { useToday } from '@/hooks/useToday';
 
+/** Enough of a line to find it by, since the box has no line numbers. */
+const opening = (line = ''): string => Array.from(line.trim().replace(/\s+/g, ' ')).slice(0, 30).join('');
+
 export default function PasteRosterScreen({ navigation, route }: ScreenProps<'PasteRoster'>): ReactElement {
   const today = useToday();
   const adding = useAddTeamPlayerList();
@@ -29,6 +32,7 @@ export default function PasteRosterScreen({ navigation, route }: ScreenProps<'Pa
   );
   const { list } = form.values;
   const { players, problems } = useMemo(() => readPastedRoster(list, today), [list, today]);
+  const lines = list.split(/\r\n?|\n/);
   const partlyAdded = adding.isSuccess && !form.unsaved && problems.length > 0;
 
   return (
@@ -64,7 +68,12 @@ export default function PasteRosterScreen({ navigation, route }: ScreenProps<'Pa
       />
       {problems.length > 0 && <SectionTitle title={`${countOf(problems.length, 'line')} to fix`} />}
       {problems.slice(0, LIMITS.teamPlayers).map(({ line, message }, index) => (
-        <Notice key={index} kind="waiting" title={`Line ${line}`} message={message} />
+        <Notice
+          key={index}
+          kind="waiting"
+          title={`Line ${line}: ${opening(lines[line - 1])}`}
+          message={message}
+        />
       ))}
       {players.length > 0 && <SectionTitle title={`${countOf(players.length, 'player')} found`} />}
       {players.slice(0, LIMITS.teamPlayers).map(({ name, dob }) => (

@@ -71,4 +71,8 @@ test('staff find a member, grant coach, issue a reset code and remove a guardian
   await button(page, 'Remove Dana O’Neal').click();
   await button(page, 'Remove').click();
   await expect.poll(async () => (await member.call('getMe')).childIds).toEqual([]);
+
+  await button(page, 'Send an invitation').click();
+  await page.getByRole('dialog').getByRole('button', { name: /link/ }).click();
+  await expect(shown(page, `${facility.url}/app/invite/`)).toBeVisible();
 });

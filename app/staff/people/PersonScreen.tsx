@@ -2,6 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { GuardianList } from '@/app/family/GuardianList';
 import type { ScreenProps } from '@/app/navigation/types';
 import { EditPlayerSheet } from '@/components/EditPlayerSheet';
+import { InviteSheet } from '@/components/InviteSheet';
 import { Loaded } from '@/components/Loaded';
 import { Page } from '@/components/Page';
 import { Button } from '@/components/ui/Button';
@@ -17,7 +18,8 @@ import { ReissuePass } from './ReissuePass';
 
 export default function PersonScreen({ route, navigation }: ScreenProps<'StaffPerson'>): ReactElement {
   const query = usePerson(route.params.userId);
-  const [editing, setEditing] = useState(false);
+  const [sheet, setSheet] = useState<'edit' | 'invite' | null>(null);
+  const close = (): void => setSheet(null);
   const name = query.data?.name ?? 'Person';
   return (
     <Page title={name} ghost="Staff">
@@ -35,8 +37,10 @@ export default function PersonScreen({ route, navigation }: ScreenProps<'StaffPe
                 />
               )}
             </Stack>
-            <Button label="Correct name or date" variant="pale" onPress={() => setEditing(true)} />
-            {editing && <EditPlayerSheet player={person} onClose={() => setEditing(false)} />}
+            <Button label="Correct name or date" variant="pale" onPress={() => setSheet('edit')} />
+            {sheet === 'edit' && <EditPlayerSheet player={person} onClose={close} />}
+            <Button label="Send an invitation" variant="pale" onPress={() => setSheet('invite')} />
+            {sheet === 'invite' && <InviteSheet player={{ id: person.id, name }} onClose={close} />}
             <ReissuePass personId={person.id} />
             {person.email ? <LoginTools key={person.id} person={person} /> : null}
             {person.guardians.length > 0 && (
