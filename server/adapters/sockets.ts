@@ -18,6 +18,7 @@ export interface Sockets {
 }
 
 const STAFF_ROOM = 'staff';
+const BROADCAST_GAP = 1000;
 
 export function createSockets(): Sockets {
   const io = new Server<object, ServerEvents>({
@@ -34,6 +35,22 @@ export function createSockets(): Sockets {
     for (const room of socket.rooms) if (room !== socket.id) await socket.leave(room);
     await socket.join(member.staff ? [member.id, STAFF_ROOM] : member.id);
     return true;
+  }
+
+  const unsent = new Set<Topic>();
+  let resting = false;
+
+  /** Every open app refetches on one of these, so after the first, a burst is gathered into one a second. */
+  function broadcast(topics: Topic[] = []): void {
+    for (const topic of topics) unsent.add(topic);
+    if (resting || unsent.size === 0) return;
+    io.emit('changed', [...unsent]);
+    unsent.clear();
+    resting = true;
+    setTimeout(() => {
+      resting = false;
+      broadcast();
+    }, BROADCAST_GAP).unref();
   }
 
   io.use((socket, next) => {
@@ -53,7 +70,7 @@ export function createSockets(): Sockets {
       if (rooms.has(notification.userId)) io.to(notification.userId).emit('notification', notification);
     },
     announce(audience, topics) {
-      if (audience === 'everyone') return void io.emit('changed', topics);
+      if (audience === 'everyone') return broadcast(topics);
       const open = (audience === 'staff' ? [STAFF_ROOM] : audience).filter((room) => rooms.has(room));
       if (open.length > 0) io.to(open).emit('changed', topics);
     },
