@@ -154,6 +154,19 @@ describe('an open socket', () => {
     await Promise.all([once(await open(token), 'disconnect'), facility.as(token).call('deleteMe')]);
   });
 
+  test('hears the first change for everyone, and the burst after it as one', async () => {
+    const staff = await facility.staff();
+    const socket = await open(staff.token);
+    const heard: string[][] = [];
+    const ended = new Promise((resolve) =>
+      socket.on('changed', (topics) => heard.push(topics) === 2 && resolve(null)),
+    );
+    for (const topic of ['facility', 'slots', 'games', 'slots'] as const)
+      facility.services.sockets.announce('everyone', [topic]);
+    await ended;
+    expect(heard).toEqual([['facility'], ['slots', 'games']]);
+  });
+
   test("hears no more of staff's business once the role is lost", async () => {
     const [staff, leaver, member] = [
       await facility.staff(),
