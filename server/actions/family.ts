@@ -76,8 +76,8 @@ export async function removeGuardian(
   if (!(await guardianIdsOf(tx.db, id)).includes(guardianId)) throw notFound('guardian');
   await personChanged(tx, id);
   await deleteGuardianship(tx.db, { childId: id, guardianId });
-  // Otherwise they could come back as the record's creator, or by a code that they made earlier.
-  if (player.createdById === guardianId) await updatePerson(tx.db, id, { createdById: null });
+  // With no guardian left, the record must not fall back to whoever made it, or to an earlier code.
+  await updatePerson(tx.db, id, { createdById: null });
   await deleteOpenInvite(tx.db, id);
   await notify(tx, [guardianId], {
     type: 'family_changed',

@@ -144,6 +144,15 @@ test('a removed guardian has no way back in', async () => {
   expect((await friend.refused('acceptInvite', { code, dob: DOB })).status).toBe(404);
 });
 
+test('a child whose last guardian is removed does not fall back to the coach', async () => {
+  const { coach, player, code, roster } = await invitedPlayer();
+  const parent = await facility.member();
+  await parent.call('acceptInvite', { code, dob: '2017-04-03' });
+  await (await facility.staff()).call('removeGuardian', { id: player.id, guardianId: parent.id });
+  expect(JSON.stringify(await roster())).not.toContain('2017-04-03');
+  expect((await coach.refused('createInvite', player)).status).toBe(404);
+});
+
 test('a player removes their guardians from their eighteenth birthday', async () => {
   const [parent, teen] = [await facility.member(), await facility.member({ dob: '2009-03-02' })];
   await parent.call('acceptInvite', { ...(await teen.call('createInvite', teen)), dob: '2009-03-02' });
