@@ -56,7 +56,7 @@ export function useCheckInUpkeep(): void {
 }
 
 /** `onRead` never changes, because the web's camera keeps the first one that it is given. */
-export function useScanner(): { verdict: Verdict | null; onRead: (code: string) => void; clear: () => void } {
+export function useScanner(): { verdict: Verdict | null; onRead: (code: string) => void } {
   const [shown, setShown] = useState<{ verdict: Verdict | null; readAt: number }>({
     verdict: null,
     readAt: 0,
@@ -79,6 +79,5 @@ export function useScanner(): { verdict: Verdict | null; onRead: (code: string) 
   return {
     verdict: shown.verdict && afterSync(shown.verdict, scans),
     onRead,
-    clear: () => setShown({ verdict: null, readAt: performance.now() }),
   };
 }

@@ -31,6 +31,13 @@ test('a code read 30 times at once is one record, and stays checked in', async (
   expect(await serverLog(facility)).toEqual(['Kai: synced']);
 });
 
+test('a pass still held up is read again when the camera reopens', async ({ page, facility }) => {
+  const [kai] = await passesFor(facility, 'Kai');
+  await openDesk(page, facility);
+  await scan(page, kai, 'Checked in');
+  await scan(page, kai, 'Already in');
+});
+
 test('online, the server knows of a newer pass and of another phone’s check-in', async ({
   page,
   facility,

@@ -20,32 +20,7 @@ const FAILURES: Partial<Record<CameraState, string>> = {
 
 export function Scanner(): ReactElement {
   const camera = usePassCamera();
-  const focused = useIsFocused();
-  const { verdict, onRead, clear } = useScanner();
-
-  if (camera.state === 'open') {
-    const close = (): void => {
-      camera.close();
-      clear();
-    };
-    return (
-      <>
-        <ScanBanner verdict={verdict} />
-        <View aria-hidden style={styles.viewfinder}>
-          {focused && (
-            <CameraView
-              facing="back"
-              barcodeScannerSettings={QR_ONLY}
-              onBarcodeScanned={({ data }) => onRead(data)}
-              onMountError={camera.fail}
-              style={styles.camera}
-            />
-          )}
-        </View>
-        <Button label="Close camera" variant="pale" onPress={close} />
-      </>
-    );
-  }
+  if (camera.state === 'open') return <OpenCamera onClose={camera.close} onFail={camera.fail} />;
 
   return (
     <>
@@ -64,6 +39,29 @@ export function Scanner(): ReactElement {
         busyLabel="Opening camera"
         onPress={camera.open}
       />
+    </>
+  );
+}
+
+/** The banner and the memory of what is in view both end with the camera, so a pass shown again is read again. */
+function OpenCamera({ onClose, onFail }: { onClose: () => void; onFail: () => void }): ReactElement {
+  const focused = useIsFocused();
+  const { verdict, onRead } = useScanner();
+  return (
+    <>
+      <ScanBanner verdict={verdict} />
+      <View aria-hidden style={styles.viewfinder}>
+        {focused && (
+          <CameraView
+            facing="back"
+            barcodeScannerSettings={QR_ONLY}
+            onBarcodeScanned={({ data }) => onRead(data)}
+            onMountError={onFail}
+            style={styles.camera}
+          />
+        )}
+      </View>
+      <Button label="Close camera" variant="pale" onPress={onClose} />
     </>
   );
 }
