@@ -89,6 +89,9 @@ function checkMatchesClaimed(player: PlayerRow, dob: Day | null): void {
   }
 }
 
+const alreadyFamily = ({ name }: PlayerRow): Refusal =>
+  conflict('already_family', `${shownName(name)} is already in your family.`);
+
 const ownCode = (): Refusal =>
   brokenRule('own_invite', 'You made this invitation. Send it to the player or a parent.');
 
@@ -99,8 +102,7 @@ async function acceptAsGuardian(
   dob?: Day,
 ): Promise<string> {
   if (createdById === caller.id) throw ownCode();
-  if (isFamily(player, caller))
-    throw conflict('already_family', `${shownName(player.name)} is already in your family.`);
+  if (isFamily(player, caller)) throw alreadyFamily(player);
   if (dob === undefined) throw brokenRule('invalid', "Confirm the player's date of birth.", 'dob');
   checkMatchesClaimed(player, dob);
   const family = await familyOf(tx, player);
@@ -122,8 +124,7 @@ async function acceptAsSamePerson(
   keptId: string,
 ): Promise<string> {
   const kept = await requirePlayer(tx, caller, keptId, isFamily);
-  if (kept.id === player.id)
-    throw conflict('already_family', `${shownName(player.name)} is already in your family.`);
+  if (kept.id === player.id) throw alreadyFamily(player);
   if (createdById === caller.id && isClaimed(player) && !isFamily(player, caller)) throw ownCode();
   checkMatchesClaimed(player, kept.dob);
   await mergePlayers(tx, caller, player, kept);

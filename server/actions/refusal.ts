@@ -36,6 +36,10 @@ export function blocked(blockers: Blocker[]): Refusal {
   return new Refusal(422, { code: 'blocked', message: describeBlockers(blockers), blockers });
 }
 
+export function noWaiver(): Refusal {
+  return brokenRule('no_waiver', describeBlockers([{ code: 'no_waiver' }]));
+}
+
 /** A wrong password or code, which counts towards the limit on guesses. */
 export class WrongGuess extends Refusal {
   constructor(status: number, code: string, message: string, field: string) {

@@ -8,12 +8,12 @@ import { isOwnPlayer } from '../models/nameSearch';
 import { type PlayerRow, teamRoster } from '../models/players';
 import { deleteMembership, insertMembership, type TeamRow, teamsLeftBy } from '../models/teams';
 import { shownName } from '../models/users';
+import { latestVersionNumber } from '../models/waivers';
 import type { Caller, Transaction } from './context';
-import { ownerFacts } from './entryChecks';
 import { familyOf, notify, personChanged } from './notify';
 import { checkBirthDate, createPerson } from './persons';
 import { isClaimed, loadPlayer, requirePlayer, validWaiverId } from './playerViews';
-import { brokenRule, conflict, notFound } from './refusal';
+import { brokenRule, conflict, notFound, noWaiver } from './refusal';
 import { requireOwnTeam } from './teams';
 
 interface TeamWithPlayers extends TeamRow {
@@ -129,9 +129,7 @@ async function remind(
   team: TeamRow,
   players: PlayerRow[],
 ): Promise<{ reminded: number }> {
-  if (!(await ownerFacts(tx, caller.id)).waiverPublished) {
-    throw brokenRule('no_waiver', 'The facility has not published its waiver yet.');
-  }
+  if (!(await latestVersionNumber(tx.db, {}))) throw noWaiver();
   const unsigned = players.filter((player) => isClaimed(player) && validWaiverId(player, tx.today) === null);
   for (const player of unsigned) {
     await notify(tx, await familyOf(tx, player), {

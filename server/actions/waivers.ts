@@ -18,7 +18,7 @@ import {
 import type { Caller, Reading, Transaction } from './context';
 import { personChanged } from './notify';
 import { canSign, isFamily, requirePlayer, validWaiverId } from './playerViews';
-import { brokenRule, conflict, notFound } from './refusal';
+import { brokenRule, conflict, notFound, noWaiver } from './refusal';
 
 export async function publishWaiver(
   tx: Transaction,
@@ -62,7 +62,7 @@ export async function signWaiver(
       : brokenRule('guardian_must_sign', 'A parent or guardian signs for anyone under 18.');
   }
   const current = await latestWaiverVersion(tx.db, {});
-  if (!current) throw brokenRule('no_waiver', 'The facility has not published its waiver yet.');
+  if (!current) throw noWaiver();
   if (version !== current.version)
     throw conflict('waiver_outdated', 'The waiver has changed. Read the new version and sign that.');
   if (!sameName(signedName, shownName(caller.name))) {
