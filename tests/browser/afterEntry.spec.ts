@@ -35,7 +35,7 @@ test('a corrected date of birth flags the player for the owner and for staff', a
   await signInAs(page, coach, `entries/${team.registrationId}`);
   await expect(shown(page, 'Heat 10U Player 1')).toBeVisible();
   await staff.call('updatePlayer', { id: team.playerIds[0], dob: '2010-01-01' });
-  await expect(page.getByText('Over age for 10 & under', { exact: true })).toBeVisible();
+  await expect(shown(page, /^Over age for 10 & under$/)).toBeVisible();
 
   await signInAs(page, staff, `staff/tournaments/${tournament.id}/entries`);
   await expect(shown(page, /flagged|Over age/).first()).toBeVisible();

@@ -2,9 +2,8 @@ import type { Page, WebSocketRoute } from '@playwright/test';
 import { ALERT_TYPES, NOTICE_TYPES } from '../../domain/rules/alerts';
 import { insertNotification } from '../../server/models/notifications';
 import { newId } from '../../server/models/queries';
-import { button, expect, expectSoundScreen, field, shown, signInAs, test } from './support';
+import { button, expect, expectSoundScreen, field, pushBanner, shown, signInAs, test } from './support';
 
-const banner = (page: Page) => page.getByRole('log', { name: 'New notification' });
 const socketJoined = async (page: Page) =>
   (await page.waitForEvent('websocket')).waitForEvent('framereceived', ({ payload }) =>
     payload.includes('40{'),
@@ -20,10 +19,10 @@ test('an announcement reaches an open app', async ({ page, facility, newDevice }
   await Promise.all([socketJoined(page), signInAs(page, parent)]);
 
   await button(desk, 'Send to everyone').click();
-  await expect(banner(page)).toContainText('Doors open at 7');
+  await expect(pushBanner(page)).toContainText('Doors open at 7');
   await expect(shown(desk, 'Sent to 2 members.')).toBeVisible();
   await button(page, 'Notifications, 1 unread').click();
-  await expect(banner(page)).toBeHidden();
+  await expect(pushBanner(page)).toBeHidden();
   await expectSoundScreen(page);
   await button(page, /^Doors open at 7/).click();
   await expect.poll(() => parent.call('countUnread')).toEqual({ count: 0 });
@@ -50,9 +49,10 @@ test('one sent while the socket was down appears when it reconnects', async ({ p
 test('the test trigger shows a push', async ({ page, facility }) => {
   await signInAs(page, await facility.member(), 'notifications');
   await button(page, 'Send me a test notification').click();
-  await expect(banner(page)).toContainText('Test notification');
-  await button(page, 'Dismiss').click();
-  await expect(banner(page)).toBeHidden();
+  await expect(pushBanner(page)).toContainText('Test notification');
+  await expect(shown(page, /^Test notification/)).toHaveCount(0);
+  await pushBanner(page).getByRole('button', { name: 'Dismiss' }).click();
+  await expect(pushBanner(page)).toBeHidden();
 });
 
 const OPENS = {
@@ -101,7 +101,7 @@ test('a tap on a push opens its item and marks it read', async ({ page, facility
   const [staff, parent] = [await facility.staff(), await facility.member()];
   await Promise.all([socketJoined(page), signInAs(page, parent, 'reels')]);
   await staff.call('setRoles', { id: parent.id, roles: ['coach'] });
-  await banner(page).getByRole('button').first().click();
+  await pushBanner(page).getByRole('button').first().click();
   await expect(page).toHaveURL('/app/account');
   await expect.poll(() => parent.call('countUnread')).toEqual({ count: 0 });
 });

@@ -34,8 +34,6 @@ interface Options {
   /** Where the clock starts. It runs on from there, unless `frozen`. */
   now?: number | string;
   frozen?: boolean;
-  /** Keeps SQLite in a file, as a real facility does, for timings. */
-  onDisk?: boolean;
   /** Settings, as in the environment. Payments are `sandbox` unless given. */
   env?: Record<string, string>;
   /** Uses a SQLite file in the data folder, as a real facility does. */

@@ -1,10 +1,15 @@
-import type { Page } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 
-// Screens lower in the stack stay in the document, hidden. These find only what is showing.
-export const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true });
-export const field = (page: Page, label: string) =>
-  page.getByLabel(label, { exact: true }).filter({ visible: true });
-export const shown = (page: Page, text: string | RegExp) => page.getByText(text).filter({ visible: true });
+export const pushBanner = (page: Page) => page.getByRole('log', { name: 'New notification' });
+
+// Screens lower in the stack stay in the document, hidden, and a push repeats a screen's words for a few
+// seconds. These find only what the top screen shows.
+const onScreen = (found: Locator) =>
+  found.filter({ visible: true }).and(found.page().locator(':not([aria-label="New notification"] *)'));
+export const button = (page: Page, name: string | RegExp) =>
+  onScreen(page.getByRole('button', { name, exact: true }));
+export const field = (page: Page, label: string) => onScreen(page.getByLabel(label, { exact: true }));
+export const shown = (page: Page, text: string | RegExp) => onScreen(page.getByText(text));
 
 /** Starts the app already signed in, at a path under /app/ such as `teams/ID`. */
 export async function signInAs(page: Page, member: { id: string; token: string }, path = '') {
