@@ -136,6 +136,27 @@ describe('watching', () => {
     expect((await get(reel.videoUrl, { Range: 'bytes=999999-' })).status).toBe(416);
   });
 
+  test('what the camera noted about a video is erased, and the rest stays in place', async () => {
+    const box = (type, ...content) => {
+      const bytes = Buffer.concat([Buffer.alloc(4), ...[type, ...content].map((part) => Buffer.from(part))]);
+      bytes.writeUInt32BE(bytes.length);
+      return bytes;
+    };
+    const video = (note) =>
+      Buffer.concat([
+        box('ftyp', 'qt  '),
+        note('uuid'),
+        Buffer.from('\0\0\0\x01mdat\0\0\0\0\0\0\0\x14udta'),
+        box('moov', box('trak', box('tkhd', 'turned'), note('udta')), note('udta'), note('meta')),
+        note('free'),
+      ]);
+    const place = '+33.4484-112.0740/'.repeat(5000);
+    const { url } = await upload(video((type) => box(type, place)));
+    const reel = await postReel({ videoUrl: url });
+    const served = Buffer.from(await (await get(reel.videoUrl)).arrayBuffer());
+    expect(served.equals(video(() => box('free', Buffer.alloc(place.length))))).toBe(true);
+  });
+
   test('nothing but its own unexpired link opens a video', async () => {
     const [reel, other] = [await postReel(), await postReel()];
     expect((await get(`/media/${stored()[0]}`)).status).toBe(404);

@@ -4,6 +4,7 @@ import { readdir, rename, rm, stat, writeFile } from 'node:fs/promises';
 import { basename, join } from 'node:path';
 import { MEDIA_FOLDER } from '../config/settings';
 import type { VideoKind } from './fileKind';
+import { eraseVideoMetadata } from './videoMetadata';
 
 const FLYER_URL = /^\/media\/([\da-f-]{36}\.webp)$/;
 const VIDEO_URL = /^\/media\/([\da-f-]{36}\.(?:mp4|mov))$/;
@@ -17,7 +18,7 @@ export interface MediaStore {
   saveFlyer: (uploadPath: string) => Promise<string | null>;
   /** The file behind a flyer's URL, or null when there is none. */
   flyerPath: (url: string) => string | null;
-  /** Moves a video in and gives its URL, which only names it: a video is served through its reel's links. */
+  /** Moves a video in, without its metadata. The URL only names it: it is served through its reel's links. */
   saveVideo: (uploadPath: string, kind: VideoKind) => Promise<string>;
   videoPath: (url: string) => string | null;
   remove: (url: string) => Promise<void>;
@@ -61,6 +62,7 @@ export function openMediaStore(dataDir: string): MediaStore {
     flyerPath: pathOf(FLYER_URL),
     async saveVideo(uploadPath, kind) {
       const name = `${randomUUID()}.${kind}`;
+      await eraseVideoMetadata(uploadPath);
       await rename(uploadPath, join(folder, name));
       return `/media/${name}`;
     },
