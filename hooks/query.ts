@@ -14,6 +14,7 @@ import type { Topic } from '@/domain/contract/realtime';
 import { api } from '@/services/api';
 import { ApiError } from '@/services/ApiError';
 import { refreshTopics } from '@/services/cache';
+import { sendOnce } from '@/services/sendOnce';
 import { askForProfile } from '@/stores/profilePrompt';
 
 export type Read<Name extends EndpointName> = UseQueryResult<Output<Name>>;
@@ -113,11 +114,11 @@ export function useWrite<Name extends EndpointName>(
   const mutation = useMutation({
     mutationFn: async (input: Sent<Name>) => {
       try {
-        return await api(name, input);
+        return await sendOnce(name, input);
       } catch (error) {
         if (!(error instanceof ApiError) || error.code !== 'profile_incomplete') throw error;
         await refreshTopics(cache, ['me']);
-        if (await askForProfile()) return api(name, input);
+        if (await askForProfile()) return sendOnce(name, input);
         throw error;
       }
     },

@@ -18,6 +18,9 @@ export interface Endpoint {
 
 export type Endpoints = Record<string, Endpoint>;
 
+/** A signed-in POST that is sent again with the same value here is carried out once. */
+export const REPEAT_HEADER = 'Idempotency-Key';
+
 export const NoInput = z.object({});
 export const Nothing = z.void();
 

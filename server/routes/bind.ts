@@ -1,7 +1,7 @@
 import express, { type Request, type RequestHandler, type Response, Router } from 'express';
 import { promisify } from 'node:util';
 import { contract, type EndpointName } from '../../domain/contract';
-import { type Access, type Endpoint, sendsJson } from '../../domain/contract/endpoint';
+import { type Access, type Endpoint, REPEAT_HEADER, sendsJson } from '../../domain/contract/endpoint';
 import { fieldMessages } from '../../domain/contract/failure';
 import { LIMITS } from '../../domain/limits';
 import { isProfileComplete } from '../../domain/rules/profile';
@@ -10,8 +10,10 @@ import type { Caller, Services } from '../actions/context';
 import { expiryWatch } from '../actions/expiry';
 import { badFields, brokenRule, Refusal } from '../actions/refusal';
 import { identify } from '../actions/signIns';
+import { WriteFailure } from '../models/writer';
 import type { Call } from './handlers';
 import { handlers } from './index';
+import { type Answer, repeatGuard } from './repeats';
 
 const readJson = promisify(express.json({ limit: LIMITS.jsonBytes, type: () => true }));
 
@@ -47,10 +49,9 @@ async function readInput(endpoint: Endpoint, request: Request, response: Respons
   return data;
 }
 
-function answer(response: Response, output: unknown): void {
+function answer(response: Response, body: Answer): void {
   if (response.headersSent) return;
-  if (output === undefined) return void response.writeHead(204).end();
-  const body = Buffer.isBuffer(output) ? output : JSON.stringify(output);
+  if (body === undefined) return void response.writeHead(204).end();
   response
     .writeHead(200, {
       'Content-Type': 'application/json; charset=utf-8',
@@ -67,6 +68,7 @@ function resourceOf(path: string): string {
 /** Every route comes from the contract, so none exists without its access check and validation. */
 export function contractRouter(services: Services): RequestHandler {
   const expireOverdue = expiryWatch(services);
+  const once = repeatGuard();
 
   function serve(name: EndpointName): RequestHandler {
     const endpoint: Endpoint = contract[name];
@@ -76,8 +78,18 @@ export function contractRouter(services: Services): RequestHandler {
       const caller =
         endpoint.access === 'public' ? undefined : await admit(services, endpoint.access, request);
       const input = await readInput(endpoint, request, response);
-      if (caller) await expireOverdue();
-      answer(response, await handle({ services, caller: caller as Caller, request, response }, input));
+      try {
+        if (caller) await expireOverdue();
+      } catch (error) {
+        // A full disk must not keep a family from their pass or the schedule.
+        if (endpoint.method !== 'GET' || !(error instanceof WriteFailure)) throw error;
+      }
+      const work = async (): Promise<Answer> => {
+        const output = await handle({ services, caller: caller as Caller, request, response }, input);
+        return Buffer.isBuffer(output) ? output : JSON.stringify(output);
+      };
+      const key = caller && endpoint.method === 'POST' && !endpoint.upload && request.get(REPEAT_HEADER);
+      answer(response, await (key ? once([caller.id, name, key, input], work) : work()));
     };
   }
 

@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import type { Page, Route } from '@playwright/test';
 import { eventWithTeams } from '../support/games';
 import { button, expect, field, shown, signInAs, test } from './support';
 
@@ -39,4 +39,27 @@ test('a write says that the phone is offline and keeps the form', async ({ page,
   await page.unroute(isApi);
   await button(page, 'Send to everyone').click();
   await expect(shown(page, 'Sent to 1 member.')).toBeVisible();
+});
+
+test('a write whose answer was lost is saved once, and the same one after it is saved again', async ({
+  page,
+  facility,
+}) => {
+  const staff = await facility.staff();
+  const write = async () => {
+    await field(page, 'Title').fill('Closed Monday');
+    await field(page, 'Message').fill('The floor is being sealed.');
+    await button(page, 'Send to everyone').click();
+  };
+  await signInAs(page, staff, 'staff/announcements');
+  const loseAnswer = (route: Route) => route.fetch().then(() => route.fulfill({ status: 504, body: '' }));
+  await page.route(`${facility.url}/announcements`, loseAnswer, { times: 1 });
+  await write();
+  await expect(shown(page, 'Something went wrong on our side')).toBeVisible();
+  await button(page, 'Send to everyone').click();
+  await expect(shown(page, 'Sent to 1 member.')).toBeVisible();
+  expect(await staff.call('countUnread')).toEqual({ count: 1 });
+
+  await write();
+  await expect.poll(() => staff.call('countUnread')).toEqual({ count: 2 });
 });
