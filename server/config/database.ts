@@ -1,6 +1,7 @@
 import Sqlite from 'better-sqlite3';
 import { type Dialect, Kysely, PostgresDialect, SqliteDialect, type SqliteStatement } from 'kysely';
 import { LRUCache } from 'lru-cache';
+import { Socket } from 'node:net';
 import pg from 'pg';
 import type { Logger } from 'pino';
 import type { Db } from '../models/tables';
@@ -53,13 +54,19 @@ function sqliteDialect(file: string): Dialect {
   return new SqliteDialect({ database: { prepare, close: () => sqlite.close() } });
 }
 
+/** A host that stops answering would otherwise hold up every write until TCP gives up, minutes later. */
+const SILENCE_MS = 10_000;
+
 async function postgresDialect(connectionString: string, log: Logger): Promise<Dialect> {
   pg.types.setTypeParser(pg.types.builtins.INT8, Number);
   const pool = new pg.Pool({
     connectionString,
     connectionTimeoutMillis: 5000,
-    keepAlive: true,
-    keepAliveInitialDelayMillis: 10_000,
+    idleTimeoutMillis: SILENCE_MS / 2,
+    stream: () => {
+      const socket: Socket = new Socket().setTimeout(SILENCE_MS, () => socket.destroy());
+      return socket;
+    },
   });
   // A connection that drops would otherwise end the process. The pool replaces it.
   pool.on('error', () => log.warn('lost an idle database connection'));

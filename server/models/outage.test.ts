@@ -26,6 +26,7 @@ async function relayTo(databaseUrl: string) {
   return {
     url: `postgres://${user}:${encodeURIComponent(password ?? '')}@127.0.0.1:${relayPort}/${database}`,
     mend: () => open(relayPort),
+    silence: () => sockets.forEach((socket) => socket.unpipe()),
     cut() {
       relay.close();
       for (const socket of sockets) socket.destroy();
@@ -49,12 +50,27 @@ function onSqliteTests() {
     await sql`pragma max_page_count = 1000000`.execute(facility.services.db);
     expect((await staff.call('publishWaiver', waiver)).version).toBe(1);
   });
+
+  test('reads go on while an overdue entry cannot be expired', async () => {
+    jest.spyOn(facility.services.log, 'error').mockReturnValue();
+    const coach = await facility.member();
+    const [division] = (await facility.tournament()).divisions;
+    const team = await facility.clearedTeam(coach);
+    const entry = await coach.call('register', { teamId: team.id, divisionId: division.id });
+    await sql`pragma query_only = on`.execute(facility.services.db);
+    facility.clock.advance(HOUR);
+    expect((await coach.call('listMyPasses')).items).toHaveLength(6);
+    expect(await coach.refused('pay', { itemType: 'registration', itemId: entry.id })).toEqual(UNAVAILABLE);
+
+    await sql`pragma query_only = off`.execute(facility.services.db);
+    expect((await coach.call('getRegistration', entry)).cancelReason).toBe('expired');
+  });
 }
 
 function onPostgresTests() {
   const tipoff = commandForEachTest();
 
-  test('with PostgreSQL down, requests get a 503, and the server recovers by itself', async () => {
+  test('with PostgreSQL down or silent, requests get a 503, and the server recovers by itself', async () => {
     const { database, drop } = await emptyDatabase();
     const relay = await relayTo((database as { url: string }).url);
     try {
@@ -72,6 +88,10 @@ function onPostgresTests() {
       const acknowledged = answers.filter(({ status }) => status === 200).map(({ body }) => body);
       acknowledged.push(await owner.call('createTeam', { name: 'Storm' }));
       expect((await owner.call('listTeams')).items).toEqual(expect.arrayContaining(acknowledged));
+
+      relay.silence();
+      expect(await owner.refused('createTeam', { name: 'Suns' })).toEqual(UNAVAILABLE);
+      await owner.call('createTeam', { name: 'Suns' });
       expect((await server.stop()).code).toBe(0);
     } finally {
       relay.cut();
