@@ -1,3 +1,5 @@
+import { LIMITS } from '../../domain/limits';
+import { daysAfter } from '../../domain/rules/calendar';
 import { button, expect, expectSoundScreen, field, shown, signInAs, test } from './support';
 import { chip, signWaiver } from './support/entries';
 
@@ -58,12 +60,16 @@ test('an adult says "This is me", signs, and the used link says so', async ({ fa
   await expect(shown(page, 'already been used')).toBeVisible();
 });
 
-test('the division filter narrows the tournaments', async ({ facility, page }) => {
+test('the division filter narrows the tournaments, those past the first page too', async ({
+  facility,
+  page,
+}) => {
   await signInAs(page, await facility.member(), 'tournaments');
   await expect(shown(page, 'No tournaments scheduled yet.')).toBeVisible();
-  await facility.tournament();
+  for (let count = 0; count < LIMITS.pageSize; count += 1) await facility.tournament();
   await facility.tournament({
     title: 'Cactus Cup',
+    startDate: daysAfter(facility.clock.today(), 60),
     divisions: [{ name: 'Girls 12U', gender: 'girls', maxAge: 12, cutoffDate: '2027-08-31' }],
   });
   await chip(page, 'Girls 12U').click();
