@@ -68,6 +68,20 @@ test('one day-first date puts every all-number date in doubt', () => {
   expect(problems.map(({ line }) => line)).toEqual([1, 3]);
 });
 
+test.each([
+  ['Desert Owls\n\nIvy Tso 5/6/17\nBo Lund 5/7/17', 'Ivy Tso'],
+  ['Desert Owls,\n,\nIvy Tso,5/6/17\nBo Lund,5/7/17', 'Ivy Tso'],
+  ['Desert Owls\n1. Ivy Tso 5/6/17\n2. Bo Lund', 'Ivy Tso'],
+  ['Desert Owls:\nIvy Tso 5/6/17', 'Ivy Tso'],
+  ['Ari Voss\nIvy Tso 5/6/17\nBo Lund 5/7/17', 'Ari Voss'],
+  ['Ari Voss\n\nIvy Tso 5/6/17\n\nBo Lund 5/7/17', 'Ari Voss'],
+  ['1. Ari Voss\n\n2. Ivy Tso 5/6/17\n3. Bo Lund 5/7/17', 'Ari Voss'],
+  ['Ari Voss:\nIvy Tso: 5/6/17', 'Ari Voss'],
+])('the first player of %j is %s', (text, name) => {
+  expect(read(text)).toMatchObject({ problems: [] });
+  expect(read(text).players[0].name).toBe(name);
+});
+
 test('line numbers count the breaks inside a cell', () => {
   const { players, problems } = read('Name,Notes,DOB\nIvy Tso,"nuts\neggs",5/6/17\nBo Lund,,2016');
   expect(players).toEqual([IVY]);

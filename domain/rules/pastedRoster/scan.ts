@@ -2,7 +2,7 @@ import { isDayFirst, takeDates } from './dates';
 import { type Entry, quoted } from './entry';
 import { isBareHeading, readHeadings, saysDayFirst } from './headings';
 import { type Line, linesOf } from './lines';
-import { withoutContacts } from './names';
+import { withoutContacts, withoutListMark } from './names';
 import { readRow, type Table, tableUnder } from './table';
 import { isTitle, readLooseLine } from './typedLine';
 import { ADULT_ROLE, GROUP_NAME } from './vocabulary';
@@ -62,16 +62,29 @@ export function scanList(pasted: string): Scan {
       });
     }
   }
-  return { ...scan, lines: withoutGroupTitle(scan.lines) };
+  return { ...scan, lines: withoutTitle(scan.lines) };
 }
 
-/** A first line such as "Heat 10U" is a title, unless the players' lines give an age group too. */
-function withoutGroupTitle(lines: ScannedLine[]): ScannedLine[] {
+const hasDate = ({ text }: Line): boolean => takeDates(text).dates.length > 0;
+const isListed = ({ text }: Line): boolean => withoutListMark(text) !== text;
+
+/**
+ * A first line with no date is a title when it is unlike the players' lines: it alone gives an age group or
+ * has no list mark, it ends in a colon, or it alone is followed by a blank line and all the others have dates.
+ */
+function withoutTitle(lines: ScannedLine[]): ScannedLine[] {
   const [first, ...others] = lines;
   if (first === undefined || others.length === 0 || first.text.length > LONGEST_LINE) return lines;
-  const isGroupTitle =
-    GROUP_NAME.test(first.text) &&
-    !/[\t;|,]/.test(first.text.trim()) &&
-    takeDates(first.text).dates.length === 0;
-  return isGroupTitle && !others.some(({ text }) => GROUP_NAME.test(text)) ? others : lines;
+  const words = first.text.replace(/[\s;|,]+$/, '').trim();
+  if (/[\t;|,]/.test(words) || hasDate(first)) return lines;
+  const second = others[0]?.number ?? 0;
+  const standsApart =
+    second > first.number + 1 &&
+    others.length > 1 &&
+    others.every((line, index) => line.number === second + index && hasDate(line));
+  const isUnlike =
+    (GROUP_NAME.test(words) && !others.some(({ text }) => GROUP_NAME.test(text))) ||
+    (!isListed(first) && (standsApart || (others.length > 1 && others.every(isListed)))) ||
+    (words.endsWith(':') && !others.some(({ text }) => text.includes(':')));
+  return isUnlike ? others : lines;
 }
