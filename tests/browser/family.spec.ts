@@ -116,3 +116,22 @@ test('a teenager invites a parent, who must type the date of birth', async ({
   await button(parent, 'Confirm').click();
   await expect(parent.getByRole('checkbox', { name: 'Kai Begay' })).toBeChecked();
 });
+
+test.describe('with the phone in Phoenix', () => {
+  test.use({ timezoneId: 'America/Phoenix' });
+
+  test('a child born on September 1 still is after three saves', async ({ page, facility }) => {
+    const parent = await facility.member();
+    const child = await parent.call('addChild', { name: 'Ana', dob: '2016-09-01' });
+    await signInAs(page, parent, `family/${child.id}`);
+    for (const name of ['Ana R', 'Ana Ru', 'Ana Ruiz']) {
+      await button(page, 'Edit').click();
+      await field(page, 'Player’s name').fill(name);
+      await button(page, 'Save').click();
+      await expect(heading(page, name)).toBeVisible();
+    }
+    expect((await parent.call('getFamily')).children).toMatchObject([
+      { name: 'Ana Ruiz', dob: '2016-09-01' },
+    ]);
+  });
+});
