@@ -25,12 +25,20 @@ test.each([
   'guardian_1_first_name,athlete_1_first_name,athlete_1_last_name,athlete_1_dob\nRae,Ivy,Tso,2017-05-06',
   'Registered,Name,Player Name,Parent DOB,DOB (MM/DD/YYYY)\n1/5/2027,Rae Tso,Ivy Tso,1/2/1985,May 6, 2017',
   'Name,Birth Month,Birth Day,Birth Year\nIvy Tso,5,6,2017',
+  'Name: Ivy Tso\nDOB: 5/6/17',
+  'Ivy Tso\nBirthday May 6, 2017',
+  'Roster as of 2/20/2027\nIvy Tso 5/6/17',
+  'Player\tLast\tDOB\nIvy\tTso\t5/6/17',
+  'Player\tLast\tDOB\nIvy Tso\tTso\t5/6/17',
+  "Name,Role,DOB\nIvy Tso,Player (coach's daughter),5/6/17",
 ])('%j is one player', (text) => {
   expect(read(text)).toEqual({ players: [IVY], problems: [] });
 });
 
 test.each([
   ['Ivy May 5/6/17', 'Ivy May', '2017-05-06'],
+  ['Mason League 5/6/2017', 'Mason League', '2017-05-06'],
+  ['Coach:\nRae Tso\nIvy Tso', 'Ivy Tso', null],
   ['12 June Parent', 'June Parent', null],
   ['Tso, Bo, Jr. 3/1/27', 'Bo Tso Jr.', '2027-03-01'],
   ["D’Andre O'Shea-Muñoz 3/2/27", "D’Andre O'Shea-Muñoz", '1927-03-02'],
@@ -50,6 +58,9 @@ test.each([
   ['Rae Tso\tIvy Tso\t5/6/17', 'more than one name'],
   ['Ivy and Bo Tso 5/6/17', 'more than one name'],
   ['Ivy Tso 5/6/17, Bo Lund', 'more than one name'],
+  ['Coaches:\nRae Tso', 'under coaches'],
+  ['Mum Tso 5/6/17', "a child's date"],
+  ['Name\tDOB\tCoach\nIvy Tso\t5/6/17\t1', "a child's date"],
   ['5/6/17', "no player's name"],
   ['First,Last,DOB\n,Tso,5/6/17', 'no first name'],
   ['Name,Date\nIvy Tso,5/6/17', '"5/6/17" is not under'],
@@ -80,6 +91,16 @@ test.each([
 ])('the first player of %j is %s', (text, name) => {
   expect(read(text)).toMatchObject({ problems: [] });
   expect(read(text).players[0].name).toBe(name);
+});
+
+test.each([
+  ['Ivy Tso 4th grade\nBo Lund\nAri Voss', [1]],
+  ['DOB: 5/6/17\nIvy Tso\nDOB: 5/7/17\nBo Lund', [1, 3]],
+  ['Name\tDOB\nIvy Tso\t04 03 17\nBo Lund\t23 11 16', [2, 3]],
+])('%j gives no date, and a message on lines %j', (text, lines) => {
+  const { players, problems } = read(text);
+  expect(players.filter(({ dob }) => dob)).toEqual([]);
+  expect(problems.map(({ line }) => line)).toEqual(lines);
 });
 
 test('line numbers count the breaks inside a cell', () => {

@@ -1,9 +1,9 @@
 import { LIMITS } from '../limits';
-import { ageOn, isAdult } from './age';
 import type { Day } from './calendar';
 import { readListedDate } from './pastedRoster/dates';
 import { type Entry, quoted, severalNames } from './pastedRoster/entry';
-import { type Scan, type ScannedLine, scanList } from './pastedRoster/scan';
+import { playersLines } from './pastedRoster/playersLines';
+import { type ScannedLine, scanList } from './pastedRoster/scan';
 import { byteCount, cleanText, codePointCount, nameKey } from './text';
 
 export interface PastedPlayer {
@@ -20,30 +20,6 @@ export interface PastedProblem {
 export interface PastedRoster {
   players: PastedPlayer[];
   problems: PastedProblem[];
-}
-
-// A more recent date above the headings is the day the list was made.
-const YOUNGEST_ABOVE_HEADINGS = 4;
-
-function hasBirthDate({ entries }: ScannedLine, today: Day, fits: (dob: Day) => boolean): boolean {
-  return entries.some((entry) => {
-    const date =
-      'problem' in entry || entry.dateText === null ? null : readListedDate(entry.dateText, today, null);
-    return date !== null && 'dob' in date && fits(date.dob);
-  });
-}
-
-/** Leaves out the titles above the headings, and the adults listed under "Coaches" or "Parents". */
-function playersLines({ lines, firstHeadingsLine }: Scan, today: Day): ScannedLine[] {
-  const above = lines.filter(({ number }) => number < (firstHeadingsLine ?? 0));
-  const playersAbove = above.some((line) =>
-    hasBirthDate(line, today, (dob) => ageOn(dob, today) >= YOUNGEST_ABOVE_HEADINGS),
-  );
-  let childSeen = false;
-  return lines.slice(playersAbove ? 0 : above.length).filter((line) => {
-    childSeen = line.amongAdults && (childSeen || hasBirthDate(line, today, (dob) => !isAdult(dob, today)));
-    return !line.amongAdults || childSeen;
-  });
 }
 
 /** The ways of splitting a name in two that some line of the list uses beyond doubt. */
@@ -79,7 +55,7 @@ export function readPastedRoster(text: string, today: Day): PastedRoster {
     return { players: [], problems: [{ line: 1, message }] };
   }
 
-  const scan = scanList(text);
+  const scan = scanList(text, today);
   const lines = playersLines(scan, today);
   const joins = provenJoins(lines);
   const players = new Map<string, PastedPlayer>();

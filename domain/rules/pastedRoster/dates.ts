@@ -1,4 +1,4 @@
-import { birthDateProblem } from '../age';
+import { ageOn, birthDateProblem, isAdult } from '../age';
 import { type Day, dayFromParts } from '../calendar';
 import { MONTH_NAMES, readTypedDate, type TypedDate } from '../typedDate';
 import { notAWholeDate, quoted } from './entry';
@@ -77,6 +77,19 @@ function fullYear({ year, month, day }: TypedDate, today: Day): number {
   const inThisCentury = Number(today.slice(0, 2) + year);
   const isAhead = inThisCentury * 10_000 + month * 100 + day > Number(today.replace(/-/g, ''));
   return isAhead ? inThisCentury - 100 : inThisCentury;
+}
+
+// A more recent date in a title is the day the list was made.
+const YOUNGEST_PLAYER = 4;
+
+export function couldBePlayersBirth(text: string, today: Day): boolean {
+  const date = readListedDate(text, today, null);
+  return 'dob' in date && ageOn(date.dob, today) >= YOUNGEST_PLAYER;
+}
+
+export function couldBeChildsBirth(text: string, today: Day): boolean {
+  const date = readListedDate(text, today, null);
+  return 'dob' in date && !isAdult(date.dob, today);
 }
 
 /** `dayFirstLine` is a line that shows the list to put the day before the month, if one does. */

@@ -13,6 +13,10 @@ export interface ListedPlayer {
 /** What a line says about one player, before the rest of the list is taken into account. */
 export type Entry = ListedPlayer | { problem: string };
 
+export function datesOf(entries: Entry[]): string[] {
+  return entries.flatMap((entry) => ('problem' in entry ? [] : (entry.dateText ?? [])));
+}
+
 const QUOTED_LENGTH = 40;
 
 /** A pasted value as a message shows it. */

@@ -107,7 +107,7 @@ export function readHeadings(line: string, isFirstTable: boolean): Headings | nu
 
 /** "Name", or "Name DOB": headings with nothing to split them at, over lines that are read one by one. */
 export function isBareHeading(line: string): boolean {
-  if (line.length > LONGEST_HEADING) return false;
+  if (line.length > LONGEST_HEADING || takeDates(line).dates.length > 0) return false;
   const words = wordsOf(line).filter((word) => !FILLER.test(word));
   return (
     words.some((word) => word.length > 2) &&

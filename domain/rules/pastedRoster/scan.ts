@@ -1,15 +1,16 @@
+import type { Day } from '../calendar';
 import { isDayFirst, takeDates } from './dates';
-import { type Entry, quoted } from './entry';
+import { datesOf, type Entry, quoted } from './entry';
 import { isBareHeading, readHeadings, saysDayFirst } from './headings';
 import { type Line, linesOf } from './lines';
-import { withoutContacts, withoutListMark } from './names';
+import { withoutContacts } from './names';
 import { readRow, type Table, tableUnder } from './table';
 import { isTitle, readLooseLine } from './typedLine';
-import { ADULT_ROLE, GROUP_NAME } from './vocabulary';
+import { ADULT_ROLE } from './vocabulary';
 
 export interface ScannedLine extends Line {
   entries: Entry[];
-  /** Under "Coaches" or "Parents", with no blank line or title since. */
+  /** Just under "Coach", or under "Coaches" or "Parents" with no blank line or title since. */
   amongAdults: boolean;
 }
 
@@ -27,15 +28,15 @@ function isOneCell(text: string, table: Table): boolean {
 }
 
 /** Goes down the list, keeping track of the headings and the section that each line stands under. */
-export function scanList(pasted: string): Scan {
+export function scanList(pasted: string, today: Day): Scan {
   const scan: Scan = { lines: [], firstHeadingsLine: null, dayFirstLine: null };
   let table: Table | null = null;
-  let amongAdults = false;
+  let adultsToCome = 0;
 
   for (const line of linesOf(pasted)) {
     const { number, text } = line;
     if (EMPTY_LINE.test(text)) {
-      amongAdults = false;
+      adultsToCome = 0;
       continue;
     }
     if (text.length > LONGEST_LINE) {
@@ -48,43 +49,21 @@ export function scanList(pasted: string): Scan {
       if (headings !== null) table = tableUnder(headings);
       if (headings !== null && saysDayFirst(headings)) scan.dayFirstLine ??= number;
       scan.firstHeadingsLine ??= number;
-      amongAdults &&= !/player|athlete/i.test(text);
+      if (/player|athlete/i.test(text)) adultsToCome = 0;
     } else if (ADULT_ROLE.test(text.replace(/[^\p{L} ]/gu, '').trim())) {
-      amongAdults = true;
-    } else if ((table === null || isOneCell(text, table) || /^\W*total/i.test(text)) && isTitle(text)) {
-      amongAdults = false;
+      adultsToCome = /(?:s|staff)\W*$/i.test(text) ? Infinity : 1;
+    } else if (
+      (table === null || isOneCell(text, table) || /^\W*total/i.test(text)) &&
+      isTitle(text, today)
+    ) {
+      adultsToCome = 0;
     } else {
-      if (takeDates(withoutContacts(text)).dates.some(isDayFirst)) scan.dayFirstLine ??= number;
-      scan.lines.push({
-        ...line,
-        entries: table === null ? readLooseLine(text) : readRow(text, table),
-        amongAdults,
-      });
+      const entries = table === null ? readLooseLine(text) : readRow(text, table);
+      if ([...takeDates(withoutContacts(text)).dates, ...datesOf(entries)].some(isDayFirst))
+        scan.dayFirstLine ??= number;
+      scan.lines.push({ ...line, entries, amongAdults: adultsToCome > 0 });
+      adultsToCome -= 1;
     }
   }
-  return { ...scan, lines: withoutTitle(scan.lines) };
-}
-
-const hasDate = ({ text }: Line): boolean => takeDates(text).dates.length > 0;
-const isListed = ({ text }: Line): boolean => withoutListMark(text) !== text;
-
-/**
- * A first line with no date is a title when it is unlike the players' lines: it alone gives an age group or
- * has no list mark, it ends in a colon, or it alone is followed by a blank line and all the others have dates.
- */
-function withoutTitle(lines: ScannedLine[]): ScannedLine[] {
-  const [first, ...others] = lines;
-  if (first === undefined || others.length === 0 || first.text.length > LONGEST_LINE) return lines;
-  const words = first.text.replace(/[\s;|,]+$/, '').trim();
-  if (/[\t;|,]/.test(words) || hasDate(first)) return lines;
-  const second = others[0]?.number ?? 0;
-  const standsApart =
-    second > first.number + 1 &&
-    others.length > 1 &&
-    others.every((line, index) => line.number === second + index && hasDate(line));
-  const isUnlike =
-    (GROUP_NAME.test(words) && !others.some(({ text }) => GROUP_NAME.test(text))) ||
-    (!isListed(first) && (standsApart || (others.length > 1 && others.every(isListed)))) ||
-    (words.endsWith(':') && !others.some(({ text }) => text.includes(':')));
-  return isUnlike ? others : lines;
+  return scan;
 }

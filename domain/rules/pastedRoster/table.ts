@@ -34,12 +34,13 @@ function placesFor(columns: Column[], player: number | null, takesPlainHeadings:
   const hasOwnFirstOnly = columns.every(
     (column) => column.player !== player || column.field === 'first' || !NAME_FIELDS.includes(column.field),
   );
+  const takesPlainLast =
+    hasOwnFirstOnly || !columns.some((column) => column.player === null && column.field === 'first');
   columns.forEach(({ field, player: named }, index) => {
     if (field === null) return;
     if (named === player) places[field] = index;
     // Beside "Player name", a plain "First name" is the account holder's.
-    const isAnothersName =
-      hasOwnName && NAME_FIELDS.includes(field) && !(field === 'last' && hasOwnFirstOnly);
+    const isAnothersName = hasOwnName && NAME_FIELDS.includes(field) && !(field === 'last' && takesPlainLast);
     if (named === null && takesPlainHeadings && !isAnothersName) places[field] ??= index;
   });
   return places;
@@ -126,7 +127,7 @@ function isAdultsRow(cells: string[], { columns }: Table): boolean {
   return cells.slice(0, columns.length).some((cell, index) => {
     const { field = null, heading = '' } = columns[index] ?? {};
     if (field === 'isStaff') return YES.test(cell);
-    if (field === 'role') return ADULT_ROLE.test(cell) || /\bcoach\b/i.test(cell);
+    if (field === 'role') return ADULT_ROLE.test(cell) || /\bcoach\b(?!['’]?s\b)/i.test(cell);
     return (field === 'name' || field === 'first' || /^#|jersey/i.test(heading)) && isAdultsLine(cell);
   });
 }

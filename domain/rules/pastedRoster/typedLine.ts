@@ -1,4 +1,5 @@
-import { DATE_MARK, findPartOfDate, takeDates } from './dates';
+import type { Day } from '../calendar';
+import { couldBePlayersBirth, DATE_MARK, findPartOfDate, takeDates } from './dates';
 import { type Entry, noName, notAWholeDate, quoted, severalNames } from './entry';
 import { cellsOf, SEPARATORS, SPACES } from './lines';
 import {
@@ -10,6 +11,7 @@ import {
   withoutListMark,
 } from './names';
 import {
+  BIRTH_LABEL,
   BORN_LABEL,
   ENDS_WITH_STAFF_ROLE,
   FAMILY_DETAILS,
@@ -26,10 +28,11 @@ function withTabs(line: string): string {
   return isTableRow ? cellsOf(line, separator).join('\t') : line;
 }
 
-export function isTitle(line: string): boolean {
+export function isTitle(line: string, today: Day): boolean {
   const { dates, rest } = takeDates(withoutContacts(withoutListMark(line)));
   const [opening = ''] = rest.trim().split(/[\t;|,(]| [–—-] /);
-  // After a date of birth, or in a later cell, the same words are a note on a player.
+  if (dates.some((date) => couldBePlayersBirth(date, today))) return false;
+  // After a date, or in a later cell, the same words are a note on a player.
   if (dates.length > 0) return TITLE.test(opening.split(DATE_MARK)[0] ?? '');
   return line.startsWith('```') || TITLE.test(opening) || /\broster\W*$/i.test(rest);
 }
@@ -42,6 +45,13 @@ export function isAdultsLine(line: string): boolean {
     .split(/[\t;|,()[\]]| [–—-] /)
     .map((cell) => cell.trim());
   return cells.some((cell) => STAFF_ROLE.test(cell)) || ENDS_WITH_STAFF_ROLE.test(cells[0] ?? '');
+}
+
+/** The date on a line such as "DOB: 3/4/17", or null when the line says anything else. */
+export function labelledDateIn(line: string): string | null {
+  const { dates, rest } = takeDates(line);
+  const unlabelled = rest.replace(BIRTH_LABEL, '').replace(BORN_LABEL, '');
+  return dates.length === 1 && unlabelled !== rest && !/\p{L}/u.test(unlabelled) ? (dates[0] ?? null) : null;
 }
 
 /** Whether words after the date could be the rest of the name, or another player's. */
