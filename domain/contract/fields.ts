@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { LIMITS } from '../limits';
 import { isDay } from '../rules/calendar';
 import { readPhone } from '../rules/phone';
-import { byteCount, cleanText, codePointCount, countOf, isBlank, nameKey } from '../rules/text';
+import { byteCount, cleanText, codePointCount, countOf, isBlank, nameKey, nameWords } from '../rules/text';
 
 // PostgreSQL cannot store a NUL, and neither database a lone surrogate.
 const UNSTORABLE = /[\0\p{Cs}]/u;
@@ -10,12 +10,13 @@ const LAST_INSTANT = Date.UTC(2200, 0);
 
 type Text = z.ZodType<string, string>;
 
-function limitedText(emptyMessage: string, limit: number): z.ZodString {
+/** The limit counts the text as it is `stored`. */
+function limitedText(emptyMessage: string, limit: number, stored = cleanText): z.ZodString {
   return z
     .string(emptyMessage)
     .refine((text) => !UNSTORABLE.test(text), 'Remove the unreadable character.')
     .refine(
-      (text) => text.length <= limit || codePointCount(cleanText(text)) <= limit,
+      (text) => text.length <= limit || codePointCount(stored(text)) <= limit,
       `Use at most ${countOf(limit, 'character')}.`,
     );
 }
@@ -29,7 +30,7 @@ export function shortText(emptyMessage: string): Text {
 
 /** A message or a note, saved whole. It may be blank unless `emptyMessage` is given. */
 export function longText(emptyMessage?: string, limit: number = LIMITS.message): Text {
-  const text = limitedText(emptyMessage ?? 'Send text.', limit);
+  const text = limitedText(emptyMessage ?? 'Send text.', limit, (typed) => typed);
   return emptyMessage ? text.refine((typed) => !isBlank(typed), emptyMessage) : text;
 }
 
@@ -84,7 +85,9 @@ export const Code = z
 
 export const SearchText = limitedText('Type a name.', LIMITS.name).refine(
   // Two characters are a whole name in scripts without an alphabet.
-  (text) => nameKey(text).length >= LIMITS.searchMinLetters || /\p{Ideographic}{2}/u.test(text),
+  (text) =>
+    [...new Set(nameWords(text))].join('').length >= LIMITS.searchMinLetters ||
+    /\p{Ideographic}{2}/u.test(text),
   `Type at least ${LIMITS.searchMinLetters} letters.`,
 );
 

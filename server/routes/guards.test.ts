@@ -116,6 +116,13 @@ describe('by default', () => {
       message: expect.stringContaining('300'),
     });
   });
+
+  test('padding does not get a message past its limit, nor repeating a letter a search', async () => {
+    const member = await facility.member();
+    const { fields } = await member.refused('startInquiry', { subject: 'Camps', text: 'a'.padEnd(2001) });
+    expect(fields.text).toContain('2,000');
+    expect((await member.refused('searchPlayers', { search: 'z z z' })).status).toBe(422);
+  });
 });
 
 describe('an open socket', () => {
