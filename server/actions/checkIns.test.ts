@@ -95,3 +95,13 @@ test('the pass list carries a check-in for four hours', async () => {
   facility.clock.advance(3 * HOUR);
   expect(await listed()).toMatchObject([{ checkedInAt: null }]);
 });
+
+test('a scan under the id of another pass’s scan is not called synced', async () => {
+  const [eli] = await passesFor(facility, 'Eli Ruiz');
+  const first = scanOf(kai, now);
+  await sync(first);
+  expect(await sync({ ...first, passToken: eli }, first)).toMatchObject([
+    { syncState: 'rejected' },
+    { syncState: 'synced' },
+  ]);
+});

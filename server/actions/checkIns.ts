@@ -89,7 +89,12 @@ export async function syncCheckIns(
     return row;
   }
 
-  const results = scans.map((scan) => toResult(recorded.get(scan.id) ?? record(scan)));
+  const results = scans.map((scan) => {
+    const row = recorded.get(scan.id) ?? record(scan);
+    // An id that another pass has used was not recorded for this one.
+    const isAnothers = scan.passToken !== '' && scan.passToken !== row.passToken;
+    return toResult(isAnothers ? { ...row, checkedInAt: null, duplicate: 0 } : row);
+  });
   if (added.length > 0) {
     await insertCheckIns(tx.db, added);
     tx.changed('staff', 'checkIns');
