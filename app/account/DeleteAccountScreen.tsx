@@ -17,21 +17,29 @@ export function DeleteAccountScreen(): ReactElement {
   return (
     <Page title="Delete account" line="Here is what will happen." ghost="Bye">
       <Loaded query={preview}>
-        {({ obstacles, childrenRemoved, childrenKept, teamsRemoved }) => (
+        {({ obstacles, childrenRemoved, childrenKept, teamsRemoved, staysInFamily }) => (
           <>
             {obstacles.map((obstacle) => (
               <Notice key={obstacle} kind="waiting" title="Not yet" message={obstacle} />
             ))}
             <Card variant="grey">
               <Text variant="label">Removed for good</Text>
-              <Text>Your login, name, date of birth and phone number.</Text>
-              <Text>Your messages, requests and coming bookings. Ask at the front desk for any refund.</Text>
+              <Text>Your login, phone number, messages and requests.</Text>
+              {!staysInFamily && (
+                <Text>
+                  Your name, date of birth, places on teams and coming bookings. Ask at the front desk for any
+                  refund.
+                </Text>
+              )}
               <NameList lead="Children with no other guardian" of={childrenRemoved} />
               <NameList lead="Your teams" of={teamsRemoved} />
             </Card>
             <Card variant="grey">
               <Text variant="label">Kept by the facility</Text>
               <Text>Signed waivers and payments.</Text>
+              {staysInFamily && (
+                <Text>Your name, date of birth, teams and bookings, which stay with your guardians.</Text>
+              )}
               <NameList lead="Children with another guardian or their own login" of={childrenKept} />
             </Card>
             <Button

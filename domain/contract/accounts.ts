@@ -30,6 +30,8 @@ export const DeletionPreview = z.object({
   /** They have another guardian or their own login. */
   childrenKept: z.array(Named),
   teamsRemoved: z.array(Named),
+  /** A minor with a guardian loses only the login, and stays in that family as a player. */
+  staysInFamily: z.boolean(),
 });
 export type DeletionPreview = z.infer<typeof DeletionPreview>;
 

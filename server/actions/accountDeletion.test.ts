@@ -57,3 +57,24 @@ test("a removed child leaves another owner's team and entry, and that owner is t
   expect((await coach.call('getRegistration', entry)).players).toEqual([]);
   expect((await coach.call('listNotifications')).items).toMatchObject([{ title: 'Kai left Heat' }]);
 });
+
+test('a teenager with a guardian loses the login, and stays in the family and on the entry', async () => {
+  const [parent, teen] = [await facility.member(), await facility.member({ name: 'Kai', dob: '2013-01-01' })];
+  await parent.call('acceptInvite', { ...(await teen.call('createInvite', teen)), dob: '2013-01-01' });
+  await facility.sign(parent, teen.id);
+  const team = await facility.clearedTeam(parent, 'Heat', 0);
+  await parent.call('addTeamPlayer', { id: team.id, playerId: teen.id });
+  const divisions = [{ name: '14U', gender: 'coed', maxAge: 14, cutoffDate: '2027-08-31' }];
+  const [division] = (await facility.tournament({ divisions })).divisions;
+  const entry = await parent.call('register', { teamId: team.id, divisionId: division.id });
+
+  expect((await teen.call('previewDeletion')).staysInFamily).toBe(true);
+  await teen.call('deleteMe');
+  expect((await teen.refused('getMe')).status).toBe(401);
+  expect(await (await facility.staff()).call('getPerson', teen)).toMatchObject({ email: null, phone: null });
+  expect((await parent.call('getFamily')).children).toMatchObject([{ name: 'Kai', hasLogin: false }]);
+  expect((await parent.call('getRegistration', entry)).players).toMatchObject([
+    { id: teen.id, eligible: true },
+  ]);
+  expect((await parent.call('listNotifications')).items[0].title).toBe('Kai deleted their login');
+});

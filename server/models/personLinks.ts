@@ -7,37 +7,37 @@ type Link = {
     column: keyof Tables[Table] & string;
     /** The other half of a pair that occurs only once. */
     uniqueWith?: keyof Tables[Table] & string;
-    /** What erasing the person does to these rows. */
-    erased: 'delete' | 'keep';
+    /** Whether these rows are deleted with the person's login, only with the whole person, or never. */
+    erased: 'login' | 'person' | 'never';
   };
 }[keyof Tables];
 
 /** Every column that names a person, except those whose rows go with the person by their foreign key. */
 const PERSON_LINKS: Link[] = [
-  { table: 'users', column: 'createdById', erased: 'keep' },
-  { table: 'earlierDobs', column: 'userId', erased: 'delete' },
-  { table: 'guardianships', column: 'childId', uniqueWith: 'guardianId', erased: 'delete' },
-  { table: 'guardianships', column: 'guardianId', uniqueWith: 'childId', erased: 'delete' },
-  { table: 'signIns', column: 'userId', erased: 'delete' },
-  { table: 'invites', column: 'playerId', erased: 'delete' },
-  { table: 'invites', column: 'createdById', erased: 'delete' },
-  { table: 'waivers', column: 'userId', erased: 'keep' },
-  { table: 'waivers', column: 'signedForId', erased: 'keep' },
-  { table: 'teams', column: 'coachId', erased: 'keep' },
-  { table: 'teamPlayers', column: 'playerId', uniqueWith: 'teamId', erased: 'delete' },
-  { table: 'teamsLeft', column: 'playerId', uniqueWith: 'teamId', erased: 'delete' },
-  { table: 'registrations', column: 'ownerId', erased: 'keep' },
-  { table: 'entryPlayers', column: 'playerId', uniqueWith: 'registrationId', erased: 'keep' },
-  { table: 'payments', column: 'userId', erased: 'keep' },
-  { table: 'staffActions', column: 'staffId', erased: 'keep' },
-  { table: 'bookings', column: 'userId', erased: 'keep' },
-  { table: 'bookings', column: 'forUserId', erased: 'keep' },
-  { table: 'courtRequests', column: 'userId', erased: 'delete' },
-  { table: 'inquiries', column: 'fromUserId', erased: 'delete' },
-  { table: 'inquiryMessages', column: 'authorId', erased: 'keep' },
-  { table: 'notifications', column: 'userId', erased: 'delete' },
-  { table: 'passes', column: 'userId', erased: 'keep' },
-  { table: 'alertPrefs', column: 'userId', uniqueWith: 'alertType', erased: 'delete' },
+  { table: 'users', column: 'createdById', erased: 'never' },
+  { table: 'earlierDobs', column: 'userId', erased: 'person' },
+  { table: 'guardianships', column: 'childId', uniqueWith: 'guardianId', erased: 'person' },
+  { table: 'guardianships', column: 'guardianId', uniqueWith: 'childId', erased: 'login' },
+  { table: 'signIns', column: 'userId', erased: 'login' },
+  { table: 'invites', column: 'playerId', erased: 'person' },
+  { table: 'invites', column: 'createdById', erased: 'login' },
+  { table: 'waivers', column: 'userId', erased: 'never' },
+  { table: 'waivers', column: 'signedForId', erased: 'never' },
+  { table: 'teams', column: 'coachId', erased: 'never' },
+  { table: 'teamPlayers', column: 'playerId', uniqueWith: 'teamId', erased: 'person' },
+  { table: 'teamsLeft', column: 'playerId', uniqueWith: 'teamId', erased: 'person' },
+  { table: 'registrations', column: 'ownerId', erased: 'never' },
+  { table: 'entryPlayers', column: 'playerId', uniqueWith: 'registrationId', erased: 'never' },
+  { table: 'payments', column: 'userId', erased: 'never' },
+  { table: 'staffActions', column: 'staffId', erased: 'never' },
+  { table: 'bookings', column: 'userId', erased: 'never' },
+  { table: 'bookings', column: 'forUserId', erased: 'never' },
+  { table: 'courtRequests', column: 'userId', erased: 'login' },
+  { table: 'inquiries', column: 'fromUserId', erased: 'login' },
+  { table: 'inquiryMessages', column: 'authorId', erased: 'never' },
+  { table: 'notifications', column: 'userId', erased: 'login' },
+  { table: 'passes', column: 'userId', erased: 'never' },
+  { table: 'alertPrefs', column: 'userId', uniqueWith: 'alertType', erased: 'login' },
 ];
 
 /** Hands everything that names one person to another, and deletes the first. */
@@ -54,8 +54,8 @@ export async function foldPersonInto(db: Db, fromId: string, intoId: string): Pr
   await db.deleteFrom('users').where('id', '=', fromId).execute();
 }
 
-export async function deletePersonalRows(db: Db, personId: string): Promise<void> {
-  for (const { table, column } of PERSON_LINKS.filter(({ erased }) => erased === 'delete')) {
+export async function deletePersonalRows(db: Db, personId: string, of: 'login' | 'person'): Promise<void> {
+  for (const { table, column } of PERSON_LINKS.filter(({ erased }) => erased === of)) {
     await sql`delete from ${sql.table(table)} where ${sql.ref(column)} = ${personId}`.execute(db);
   }
 }
