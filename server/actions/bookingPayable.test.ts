@@ -98,3 +98,15 @@ test('a member holds at most three unpaid bookings', async () => {
   await staff.call('confirmPayment', payment);
   expect((await member.call('book', fourth)).status).toBe('requested');
 });
+
+test.each([
+  [true, 'confirmed'],
+  [false, 'cancelled'],
+])('desk money after the slot, where approved is %s, leaves it %s', async (approved, status) => {
+  const { staff, slot, id, pay, read } = await booked();
+  const payment = await pay('desk');
+  if (approved) await staff.call('answerBooking', { id, approved });
+  facility.clock.set(slot.slotEnd + MINUTE);
+  expect(await staff.call('confirmPayment', payment)).toMatchObject({ status: 'paid', refundDue: !approved });
+  expect((await read()).status).toBe(status);
+});

@@ -65,7 +65,10 @@ export const bookingPayable: Payable = {
   async obstacle(tx, id) {
     const booking = await requireBooking(tx, id);
     if (holdsSlot(booking)) return null;
-    if (booking.slotEnd <= tx.now) return conflict('in_the_past', 'This slot is over.');
+    // A family may pay at the desk on the way out of a session that staff had confirmed.
+    const payment = await findPayment(tx.db, { id: booking.paymentId ?? '' });
+    const tookPlace = booking.expiredFrom === 'confirmed' && payment?.method === 'desk';
+    if (booking.slotEnd <= tx.now && !tookPlace) return conflict('in_the_past', 'This slot is over.');
     const slot = await findSlot(tx.db, { id: booking.slotId ?? '' });
     return slot && !slot.holderId ? null : slotTaken();
   },
