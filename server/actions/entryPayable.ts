@@ -60,7 +60,7 @@ async function change(
   await updateEntry(tx.db, id, changes);
   const entry = (await findEntry(tx.db, { id })) as EntryRow;
   entryChanged(tx, entry);
-  await refreshGamesOf(tx, entry.teamId);
+  await refreshGamesOf(tx, entry);
   return entry;
 }
 
@@ -107,7 +107,9 @@ export async function moveDeskDeadlines(tx: Transaction, divisions: Division[]):
     for (const entry of await liveEntriesInDivision(tx.db, { id, today: '' })) {
       const payment = await findPayment(tx.db, { id: entry.paymentId ?? '' });
       if (entry.status === 'pending_payment' && payment?.method === 'desk') {
-        await change(tx, entry.id, { expiresAt: toItem(entry).deskDeadline });
+        // A mistyped day in the past can be corrected until tonight.
+        const expiresAt = Math.max(toItem(entry).deskDeadline, endOfFacilityDay(tx.today));
+        await change(tx, entry.id, { expiresAt });
       }
     }
   }

@@ -32,8 +32,11 @@ function gamesChanged(tx: Transaction): void {
 }
 
 /** An entry that starts or stops being registered takes its team's games on or off the schedule. */
-export async function refreshGamesOf(tx: Transaction, teamId: string): Promise<void> {
-  if (await anyGameOf(tx.db, { teamId })) gamesChanged(tx);
+export async function refreshGamesOf(
+  tx: Transaction,
+  entry: { teamId: string; divisionId: string },
+): Promise<void> {
+  if (await anyGameOf(tx.db, entry)) gamesChanged(tx);
 }
 
 export async function getGame({ db }: Reading, _staff: Caller, { id }: Input<'getGame'>): Promise<StaffGame> {

@@ -159,3 +159,29 @@ describe('after registering', () => {
     },
   );
 });
+
+test('a first day mistyped into the past and corrected leaves a desk entry standing', async () => {
+  const { staff, coach, tournament, request } = await readyToRegister();
+  const entry = await coach.call('register', request);
+  await coach.call('pay', { itemType: 'registration', itemId: entry.id });
+  await staff.call('updateTournament', { id: tournament.id, startDate: '2027-02-11' });
+  await staff.call('updateTournament', { id: tournament.id, startDate: tournament.startDate });
+  facility.clock.advance(10 * DAY);
+  expect((await coach.call('getRegistration', entry)).status).toBe('pending_payment');
+});
+
+test('the owner withdraws a free entry only while it has no games', async () => {
+  const { staff, coach, request } = await readyToRegister({ feeCents: 0 });
+  const entry = await coach.call('register', request);
+  const storm = await facility.registeredTeam(await facility.member(), request.divisionId, 'Storm');
+  const game = await staff.call('createGame', {
+    divisionId: request.divisionId,
+    court: '1',
+    homeTeamId: request.teamId,
+    awayTeamId: storm.id,
+    startAt: facility.clock.now() + 30 * DAY,
+  });
+  expect((await coach.refused('withdrawEntry', entry)).code).toBe('has_games');
+  await staff.call('deleteGame', game);
+  expect((await coach.call('withdrawEntry', entry)).status).toBe('cancelled');
+});

@@ -2,6 +2,7 @@ import type { Input } from '../../domain/contract';
 import type { Registration } from '../../domain/contract/registrations';
 import { LIMITS } from '../../domain/limits';
 import { canChangeEntryRoster, isPastDeadline, UNPAID_HOLD } from '../../domain/rules/registration';
+import { anyGameOf } from '../models/games';
 import { type RosterRow, teamRoster } from '../models/players';
 import { newId } from '../models/queries';
 import {
@@ -123,6 +124,8 @@ export async function withdrawEntry(
   const entry = await requireEntry(tx, id, caller.id);
   if (entry.status === 'registered' && entry.feeCents > 0)
     throw conflict('already_paid', 'This entry is paid. Ask staff to cancel it.');
+  if (entry.status === 'registered' && (await anyGameOf(tx.db, entry)))
+    throw conflict('has_games', 'This team has games in the schedule. Ask staff to cancel the entry.');
   await cancelItem(tx, entryPayable, id, 'withdrawn');
   return getRegistration(tx, caller, { id });
 }

@@ -123,10 +123,11 @@ export const registeredEntry = preparedOne(
       .where('status', '=', 'registered'),
 );
 
-export const anyGameOf = preparedOne((db, { teamId }: { teamId: string }) =>
+export const anyGameOf = preparedOne((db, { teamId, divisionId }: { teamId: string; divisionId: string }) =>
   db
     .selectFrom('games')
     .select('id')
+    .where('divisionId', '=', divisionId)
     .where((eb) => eb.or({ homeTeamId: teamId, awayTeamId: teamId }))
     .limit(1),
 );
