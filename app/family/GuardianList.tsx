@@ -28,7 +28,7 @@ export function GuardianList({ player, guardians, removable }: Props): ReactElem
                 busyLabel="Removing"
                 accessibilityLabel={`Remove ${name}`}
                 title={`Remove ${name}?`}
-                message={`They will no longer see, sign or book for ${player.name}.`}
+                message={`They will no longer see, sign or book for ${player.name}. A waiver that they signed must be signed again, and the pass is replaced.`}
                 write={remove}
                 input={() => ({ id: player.id, guardianId: id })}
               />

@@ -24,6 +24,9 @@ export async function changeBirthDate(
     if (caller.id === person.id && isProfileComplete(person) && !isAdult(person.dob, tx.today)) {
       throw brokenRule('dob_locked', 'Ask a parent or staff to change your date of birth.', 'dob');
     }
+    if (caller.id !== person.id && person.email !== null && isAdult(person.dob, tx.today)) {
+      throw brokenRule('dob_locked', 'From 18, only the player or staff can change this.', 'dob');
+    }
     if (entries.length > 0) {
       throw brokenRule(
         'dob_locked',

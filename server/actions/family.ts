@@ -15,8 +15,10 @@ import { childPlayers, type PlayerRow } from '../models/players';
 import { deleteFromUnfinishedEntries } from '../models/registrations';
 import { deleteMembership, insertMembership, teamsLeftBy, teamsOfPlayer } from '../models/teams';
 import { shownName, toNamed, updatePerson } from '../models/users';
+import { revokeWaivers } from '../models/waivers';
 import type { Caller, Reading, Transaction } from './context';
 import { notify, personChanged } from './notify';
+import { endPass, issuePass } from './passIssue';
 import { checkBirthDate, createPerson } from './persons';
 import { isFamily, loadPlayer, requirePlayer, toPlayer } from './playerViews';
 import { brokenRule, notFound } from './refusal';
@@ -79,6 +81,10 @@ export async function removeGuardian(
   // With no guardian left, the record must not fall back to whoever made it, or to an earlier code.
   await updatePerson(tx.db, id, { createdById: null });
   await deleteOpenInvite(tx.db, id);
+  await revokeWaivers(tx.db, guardianId, id);
+  // Their phone holds a copy of the pass.
+  await endPass(tx, id);
+  await issuePass(tx, id);
   await notify(tx, [guardianId], {
     type: 'family_changed',
     title: `You are no longer a guardian of ${shownName(player.name)}`,

@@ -4,7 +4,7 @@ import type { Day } from '../../domain/rules/calendar';
 import { DAY } from '../../domain/rules/facilityTime';
 import { hashCode, newCode } from '../adapters/secrets';
 import { deleteOpenInvite, findInvite, insertInvite, markInviteUsed } from '../models/invites';
-import type { PlayerRow } from '../models/players';
+import { ownersAround, type PlayerRow } from '../models/players';
 import { teamsOfPlayer } from '../models/teams';
 import { findPerson, shownName } from '../models/users';
 import { changeBirthDate } from './birthDates';
@@ -125,7 +125,11 @@ async function acceptAsSamePerson(
 ): Promise<string> {
   const kept = await requirePlayer(tx, caller, keptId, isFamily);
   if (kept.id === player.id) throw alreadyFamily(player);
-  if (createdById === caller.id && isClaimed(player) && !isFamily(player, caller)) throw ownCode();
+  // A coach may fold their own child into a row that they typed, unless someone else relies on that row.
+  if (createdById === caller.id && !isFamily(player, caller)) {
+    const owners = await ownersAround(tx.db, { playerId: player.id });
+    if (isClaimed(player) || owners.some(({ id }) => id !== caller.id)) throw ownCode();
+  }
   checkMatchesClaimed(player, kept.dob);
   await mergePlayers(tx, caller, player, kept);
   return kept.id;

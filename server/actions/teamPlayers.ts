@@ -1,6 +1,7 @@
 import type { Input, Output } from '../../domain/contract';
 import type { Player } from '../../domain/contract/players';
 import { LIMITS } from '../../domain/limits';
+import { ageOn } from '../../domain/rules/age';
 import type { Day } from '../../domain/rules/calendar';
 import { hasCoachTools } from '../../domain/rules/roles';
 import { sameName } from '../../domain/rules/text';
@@ -9,10 +10,10 @@ import { type PlayerRow, teamRoster } from '../models/players';
 import { deleteMembership, insertMembership, type TeamRow, teamsLeftBy } from '../models/teams';
 import { shownName } from '../models/users';
 import { latestVersionNumber } from '../models/waivers';
-import type { Caller, Transaction } from './context';
+import type { Caller, Reading, Transaction } from './context';
 import { familyOf, notify, personChanged } from './notify';
 import { checkBirthDate, createPerson } from './persons';
-import { isClaimed, loadPlayer, requirePlayer, validWaiverId } from './playerViews';
+import { isClaimed, loadPlayer, requirePlayer, toPlayer, validWaiverId } from './playerViews';
 import { brokenRule, conflict, notFound, noWaiver } from './refusal';
 import { requireOwnTeam } from './teams';
 
@@ -67,6 +68,12 @@ async function addKnownPlayer(
   return playerId;
 }
 
+/** A date that the owner may not see is matched by age alone, or guessing would reveal it. */
+function isBornOn({ today }: Reading, caller: Caller, player: PlayerRow, dob: Day): boolean {
+  const seen = toPlayer(player, caller, today);
+  return seen.dob === undefined ? seen.age === ageOn(dob, today) : seen.dob === dob;
+}
+
 /** The same name and date of birth is the same player, and so is the same name with no date given. */
 async function addNewPlayer(
   tx: Transaction,
@@ -76,7 +83,7 @@ async function addNewPlayer(
   dob: Day | null,
 ): Promise<string> {
   const twin = team.players.find(
-    (other) => sameName(other.name ?? '', name) && (dob === null || other.dob === dob),
+    (other) => sameName(other.name ?? '', name) && (dob === null || isBornOn(tx, caller, other, dob)),
   );
   if (twin) return twin.id;
   const { id } = await createPerson(tx, { name, dob, player: 1, createdById: caller.id });

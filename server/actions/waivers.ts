@@ -7,6 +7,7 @@ import { sameName } from '../../domain/rules/text';
 import { guardianIdsOf } from '../models/guardianships';
 import { childPlayers, type PlayerRow } from '../models/players';
 import { AFTER_EVERY_ID, newId, toPage } from '../models/queries';
+import { setWaiverOnUnfinishedEntries } from '../models/registrations';
 import { shownName, toNamed } from '../models/users';
 import {
   familyWaivers,
@@ -87,6 +88,7 @@ export async function signWaiver(
     signedAt: tx.now,
   };
   await insertWaiver(tx.db, waiver);
+  await setWaiverOnUnfinishedEntries(tx.db, { playerId: signedForId, waiverId: waiver.id, today: tx.today });
   await personChanged(tx, signedForId);
   return waiver;
 }

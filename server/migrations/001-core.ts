@@ -91,8 +91,9 @@ async function createWaivers(db: Kysely<unknown>): Promise<void> {
     .addColumn('version', 'integer', (column) => column.notNull().references('waiverVersions.version'))
     .addColumn('signedName', text, required)
     .addColumn('signedAt', 'bigint', required)
+    .addColumn('revoked', 'integer', flag)
     .execute();
-  await addIndex(db, 'waivers', 'signedForId', 'version', 'userId', 'id');
+  await addIndex(db, 'waivers', 'signedForId', 'version', 'revoked', 'userId', 'id');
   await addIndex(db, 'waivers', 'userId');
 }
 

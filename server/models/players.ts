@@ -19,7 +19,7 @@ export interface PlayerRow {
 
 const currentWaiverId = (signer: '=' | '<>') => sql<string | null>`(
   select id from waivers where "signedForId" = users.id and "userId" ${sql.raw(signer)} users.id
-  and version = (select max(version) from "waiverVersions") limit 1)`;
+  and version = (select max(version) from "waiverVersions") and revoked = 0 limit 1)`;
 
 const players = (db: Db, viewerId: string) =>
   db

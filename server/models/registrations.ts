@@ -90,24 +90,36 @@ export async function deleteEntryPlayer(db: Db, registrationId: string, playerId
 }
 
 /** Cancelled entries count too, since a late payment can bring an expired one back. */
+const unfinishedEntryIds = (db: Db, playerId: string, today: Day) =>
+  entries(db)
+    .clearSelect()
+    .select('registrations.id')
+    .innerJoin('entryPlayers', 'registrationId', 'registrations.id')
+    .where('playerId', '=', playerId)
+    .where('endDate', '>=', today);
+
 export async function deleteFromUnfinishedEntries(
   db: Db,
   playerId: string,
   today: Day,
   teamId?: string,
 ): Promise<void> {
-  const unfinished = entries(db)
-    .clearSelect()
-    .select('registrations.id')
-    .innerJoin('entryPlayers', 'registrationId', 'registrations.id')
-    .where('playerId', '=', playerId)
-    .where('endDate', '>=', today);
+  const unfinished = unfinishedEntryIds(db, playerId, today);
   await db
     .deleteFrom('entryPlayers')
     .where('playerId', '=', playerId)
     .where('registrationId', 'in', teamId ? unfinished.where('teamId', '=', teamId) : unfinished)
     .execute();
 }
+
+export const setWaiverOnUnfinishedEntries = prepared(
+  (db, { playerId, waiverId, today }: { playerId: string; waiverId: string; today: Day }) =>
+    db
+      .updateTable('entryPlayers')
+      .set({ waiverId })
+      .where('playerId', '=', playerId)
+      .where('registrationId', 'in', unfinishedEntryIds(db, playerId, today)),
+);
 
 /** One row for each player and earlier date of birth. */
 export const entrySigners = preparedForIds((db, registrationIds) =>

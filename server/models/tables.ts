@@ -67,7 +67,8 @@ export interface Tables extends DeskTables {
   resetCodes: { userId: string; codeHash: string; expiresAt: number };
   invites: { codeHash: string; playerId: string; createdById: string; expiresAt: number; used: Flag };
   waiverVersions: WaiverVersion & { publishedAt: number };
-  waivers: Waiver;
+  /** `revoked` once its signer is removed as a guardian: the record stays, and counts for no new entry. */
+  waivers: Waiver & { revoked: Flag };
   tournaments: Omit<Tournament, 'status' | 'divisions'> & { published: Bit };
   divisions: Division & { position: number };
   /** `day` is the facility day of `startAt`. */

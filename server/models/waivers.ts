@@ -2,6 +2,16 @@ import type { Waiver, WaiverVersion } from '../../domain/contract/waivers';
 import { PAGE_QUERY_LIMIT, prepared, preparedOne } from './queries';
 import type { Db } from './tables';
 
+const WAIVER_COLUMNS = [
+  'id',
+  'userId',
+  'signedForId',
+  'signedForName',
+  'waivers.version',
+  'signedName',
+  'signedAt',
+] as const;
+
 export const latestWaiverVersion = preparedOne((db) =>
   db.selectFrom('waiverVersions').select(['version', 'text']).orderBy('version', 'desc').limit(1),
 );
@@ -21,11 +31,20 @@ export async function insertWaiver(db: Db, waiver: Waiver): Promise<void> {
   await db.insertInto('waivers').values(waiver).execute();
 }
 
+export async function revokeWaivers(db: Db, signerId: string, signedForId: string): Promise<void> {
+  await db
+    .updateTable('waivers')
+    .set({ revoked: 1 })
+    .where('userId', '=', signerId)
+    .where('signedForId', '=', signedForId)
+    .execute();
+}
+
 export const findWaiver = preparedOne((db, { id }: { id: string }) =>
   db
     .selectFrom('waivers')
     .innerJoin('waiverVersions', 'waiverVersions.version', 'waivers.version')
-    .selectAll('waivers')
+    .select(WAIVER_COLUMNS)
     .select('text')
     .where('id', '=', id),
 );
@@ -35,7 +54,7 @@ export const familyWaivers = prepared((db, { memberId, cursor }: { memberId: str
   const ids = db.selectFrom('waivers').select('id');
   return db
     .selectFrom('waivers')
-    .selectAll()
+    .select(WAIVER_COLUMNS)
     .where(
       'id',
       'in',
