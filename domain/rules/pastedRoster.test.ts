@@ -28,6 +28,7 @@ test.each([
   'Name: Ivy Tso\nDOB: 5/6/17',
   'Ivy Tso\nBirthday May 6, 2017',
   'Roster as of 2/20/2027\nIvy Tso 5/6/17',
+  'Exported\t2021-01-27\nIvy Tso\t5/6/17',
   'Player\tLast\tDOB\nIvy\tTso\t5/6/17',
   'Player\tLast\tDOB\nIvy Tso\tTso\t5/6/17',
   "Name,Role,DOB\nIvy Tso,Player (coach's daughter),5/6/17",

@@ -13,6 +13,7 @@ import {
 import {
   BIRTH_LABEL,
   BORN_LABEL,
+  DATES_THE_LIST,
   ENDS_WITH_STAFF_ROLE,
   FAMILY_DETAILS,
   STAFF_ROLE,
@@ -31,7 +32,7 @@ function withTabs(line: string): string {
 export function isTitle(line: string, today: Day): boolean {
   const { dates, rest } = takeDates(withoutContacts(withoutListMark(line)));
   const [opening = ''] = rest.trim().split(/[\t;|,(]| [–—-] /);
-  if (dates.some((date) => couldBePlayersBirth(date, today))) return false;
+  if (!DATES_THE_LIST.test(opening) && dates.some((date) => couldBePlayersBirth(date, today))) return false;
   // After a date, or in a later cell, the same words are a note on a player.
   if (dates.length > 0) return TITLE.test(opening.split(DATE_MARK)[0] ?? '');
   return line.startsWith('```') || TITLE.test(opening) || /\broster\W*$/i.test(rest);

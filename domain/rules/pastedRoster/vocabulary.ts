@@ -27,6 +27,9 @@ export const GROUP_NAME = new RegExp(`\\b(?:${AGE_GROUP}|boys|girls|varsity)\\b`
 export const TITLE =
   /\b(?:rosters?|line-?up|basketball|tournament|league|division|players|athletes|export(?:ed)?|generated|printed|updated|report|as of)\b|^#* ?(?:team|totals?|count|notes?|source|sent from|page \d|sep=)(?!\p{L})|\b(?:spring|summer|fall|winter|season) 20\d\d|20\d\d season/iu;
 
+/** Beside these, even an old date is the list's own. */
+export const DATES_THE_LIST = /\b(?:rosters?|export(?:ed)?|generated|printed|updated|report|as of)\b/i;
+
 /** A blank that is written out. */
 export const NO_DATE = new RegExp(`^(?:${NOT_KNOWN}|[?_.–—-]*)$`, 'i');
 
