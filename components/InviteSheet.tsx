@@ -9,8 +9,15 @@ import { Notice } from './ui/Notice';
 import { Sheet } from './ui/Sheet';
 import { Text } from './ui/Text';
 
+interface Props {
+  player: Named;
+  /** An earlier link is known to be out. */
+  invited?: boolean;
+  onClose: () => void;
+}
+
 /** Mount it to open it. The link is made only on request, because it replaces the last one. */
-export function InviteSheet({ player, onClose }: { player: Named; onClose: () => void }): ReactElement {
+export function InviteSheet({ player, invited, onClose }: Props): ReactElement {
   const invite = useCreateInvite();
   const [note, setNote] = useState<string | null>(null);
   const share = ({ url }: { url: string }): void =>
@@ -24,6 +31,9 @@ export function InviteSheet({ player, onClose }: { player: Named; onClose: () =>
         Send the link only to a parent, or to the player. It works once, lasts 14 days and replaces any
         earlier link.
       </Text>
+      {invited && invite.isIdle && (
+        <Notice kind="waiting" message="A link is already out. It stops working if you make another." />
+      )}
       {invite.data && (
         <Card variant="grey">
           <Text selectable variant="small">

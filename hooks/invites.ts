@@ -4,7 +4,7 @@ import { api } from '@/services/api';
 import { type Read, useWrite, type Write } from './query';
 
 export function useCreateInvite(): Write<'createInvite'> {
-  return useWrite('createInvite', []);
+  return useWrite('createInvite', ['teams']);
 }
 
 /** Read once: accepting uses the code up, and the screen must not call it used on its way out. */

@@ -77,12 +77,14 @@ export function PlayerRow({ player, plan, everyFix }: Props): ReactElement {
   };
   const fix = nextFix(player, plan.roster.data?.waiverPublished ?? false);
   const overAge = division && !player.eligible && player.age !== null;
+  const invited = plan.roster.data?.invitedIds.includes(id);
+  const waiting = invited ? 'Invited, not yet accepted' : undefined;
 
   return (
     <PersonRow
       name={name}
       statuses={playerStatuses(player, division !== undefined)}
-      detail={overAge ? `${player.age} on ${formatDay(division.cutoffDate)}` : undefined}
+      detail={overAge ? `${player.age} on ${formatDay(division.cutoffDate)}` : waiting}
       onPress={player.canEdit ? () => setSheet('correct') : undefined}
       actions={
         fix && (
@@ -95,7 +97,7 @@ export function PlayerRow({ player, plan, everyFix }: Props): ReactElement {
     >
       <FailureNotice error={remind.error} />
       {sheet === 'correct' && <EditPlayerSheet player={player} onClose={() => setSheet(null)} />}
-      {sheet === 'invite' && <InviteSheet player={player} onClose={() => setSheet(null)} />}
+      {sheet === 'invite' && <InviteSheet player={player} invited={invited} onClose={() => setSheet(null)} />}
     </PersonRow>
   );
 }

@@ -30,6 +30,8 @@ export type RosterPlayer = z.infer<typeof RosterPlayer>;
 
 export const Roster = z.object({
   players: z.array(RosterPlayer),
+  /** Unclaimed players who have a link that still works. */
+  invitedIds: z.array(z.string()),
   waiverPublished: z.boolean(),
   ownerWaiverSigned: z.boolean(),
   /** The team's live entry in this division. */

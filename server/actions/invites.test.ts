@@ -172,3 +172,18 @@ test('fifty simultaneous acceptances make one guardian', async () => {
   expect(answers.map(({ status }) => status).sort()).toEqual([200, ...Array(49).fill(409)]);
   expect((await (await facility.staff()).call('getPerson', player)).guardians).toHaveLength(1);
 });
+
+test('the roster names who is invited until the link expires or is accepted', async () => {
+  const [coach, parent] = [await facility.member(), await facility.member()];
+  const team = await coach.call('createTeam', { name: 'Heat' });
+  const eli = await coach.call('addTeamPlayer', { id: team.id, name: 'Eli' });
+  await coach.call('addTeamPlayer', { id: team.id, name: 'Kai' });
+  const invited = async () => (await coach.call('getRoster', team)).invitedIds;
+  await coach.call('createInvite', eli);
+  expect(await invited()).toEqual([eli.id]);
+  facility.clock.advance(14 * DAY);
+  expect(await invited()).toEqual([]);
+  await parent.call('acceptInvite', { ...(await coach.call('createInvite', eli)), dob: '2017-03-04' });
+  await parent.call('createInvite', eli);
+  expect(await invited()).toEqual([]);
+});

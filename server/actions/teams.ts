@@ -1,5 +1,6 @@
 import type { Input, Output } from '../../domain/contract';
 import type { Roster, Team } from '../../domain/contract/teams';
+import { invitedOnTeam } from '../models/invites';
 import { teamRoster } from '../models/players';
 import { AFTER_EVERY_ID, groupBy, idsOf, mapPage, newId, toPage } from '../models/queries';
 import { entriesOfTeam, liveEntriesOfTeam, standingEntryId } from '../models/registrations';
@@ -15,7 +16,7 @@ import {
 import type { Caller, Reading, Transaction } from './context';
 import { ownerFacts } from './entryChecks';
 import { personChanged } from './notify';
-import { toRosterPlayer } from './playerViews';
+import { isClaimed, toRosterPlayer } from './playerViews';
 import { conflict, notFound } from './refusal';
 import { requireDivision } from './tournamentViews';
 
@@ -98,8 +99,11 @@ export async function getRoster(
   const division = divisionId ? await requireDivision(view, caller, divisionId) : undefined;
   const rows = await teamRoster(view.db, { viewerId: caller.id, teamId, divisionId });
   const { owner, waiverPublished } = await ownerFacts(view, caller.id);
+  const unclaimedIds = idsOf(rows.filter((row) => !isClaimed(row)));
+  const invited = unclaimedIds.length > 0 ? await invitedOnTeam(view.db, { teamId, now: view.now }) : [];
   return {
     players: rows.map((row) => toRosterPlayer(row, caller, view.today, division)),
+    invitedIds: idsOf(invited).filter((id) => unclaimedIds.includes(id)),
     waiverPublished,
     ownerWaiverSigned: owner.waiverSigned,
     registrationId: (await standingEntryId(view.db, { teamId, divisionId }))?.id ?? null,

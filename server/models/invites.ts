@@ -1,9 +1,19 @@
 import type { Insertable } from 'kysely';
-import { preparedOne } from './queries';
+import { prepared, preparedOne } from './queries';
 import type { Db, Tables } from './tables';
 
 export const findInvite = preparedOne((db, { codeHash }: { codeHash: string }) =>
   db.selectFrom('invites').selectAll().where('codeHash', '=', codeHash),
+);
+
+export const invitedOnTeam = prepared((db, { teamId, now }: { teamId: string; now: number }) =>
+  db
+    .selectFrom('teamPlayers')
+    .innerJoin('invites', 'invites.playerId', 'teamPlayers.playerId')
+    .select('invites.playerId as id')
+    .where('teamId', '=', teamId)
+    .where('used', '=', 0)
+    .where('expiresAt', '>', now),
 );
 
 export async function deleteOpenInvite(db: Db, playerId: string): Promise<void> {

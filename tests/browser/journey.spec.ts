@@ -53,6 +53,10 @@ test('from an empty facility: the owner sets up, a coach builds a team, a parent
   await button(coach, 'Copy link').click();
   const link = await shown(coach, /\/invite\//).innerText();
   await button(coach, 'Close').click();
+  await expect(shown(coach, 'Invited, not yet accepted')).toBeVisible();
+  await button(coach, 'Invite Eli Ruiz').click();
+  await expect(shown(coach, 'A link is already out')).toBeVisible();
+  await button(coach, 'Close').click();
   await expect(button(coach, 'Register')).toBeDisabled();
 
   const parent = await newDevice();
