@@ -38,10 +38,13 @@ export function InviteAnswer({ code, invite, family: { me, children }, onAccepte
     likely: mayBeSamePerson(name, playerName),
   }));
   const likely = choices.filter((choice) => choice.likely);
+  const addLabel = `Add ${playerName} as ${children.length > 0 ? 'another child' : 'my child'}`;
+  // A parent who took a child's invitation as their own would join the roster for good.
+  const isForAChild = invite.dob !== null && !isAdult(invite.dob, today) && isAdult(me.dob ?? null, today);
   const options = [
     ...likely,
-    ...(canBeGuardian ? [{ value: AS_GUARDIAN, label: `Add ${playerName} as my child` }] : []),
-    ...choices.filter((choice) => !choice.likely),
+    ...(canBeGuardian ? [{ value: AS_GUARDIAN, label: addLabel }] : []),
+    ...choices.filter((choice) => !choice.likely && !(isForAChild && choice.value === me.id)),
   ];
   // Joining two records cannot be undone, so it is never chosen for the member.
   const answer = picked ?? (options[0]?.value === AS_GUARDIAN ? AS_GUARDIAN : null);
@@ -82,6 +85,9 @@ export function InviteAnswer({ code, invite, family: { me, children }, onAccepte
             : null
         }
       />
+      <Text>
+        Confirming puts this player in your account, where you can sign the waiver and show the pass.
+      </Text>
       <ChipRow showLabel label="Who is this?" options={options} value={answer} onChange={setPicked} />
       {asGuardian && (
         <>

@@ -24,6 +24,7 @@ test('a new parent goes from the link to a signed waiver, retyping nothing', asy
 
   await expect(shown(page, 'Invited by Sam Okafor to Heat 10U')).toBeVisible();
   await expect(shown(page, 'March 4, 2017')).toBeVisible();
+  await expect(page.getByRole('radio')).toHaveText(['Add Eli Ruiz as my child']);
   await expectSoundScreen(page);
   await button(page, 'Confirm').click();
   await field(page, 'Type your full name').fill('dana ruiz');
