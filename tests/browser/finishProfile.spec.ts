@@ -161,6 +161,7 @@ test('a blocked action opens the missing pages and is then carried out', async (
   await button(page, 'Not now').click();
   await expect(field(page, 'Child’s name')).toHaveValue('Ana Ruiz');
   await button(page, 'Add child').click();
+  await expect(shown(page, 'That needs your profile first')).toBeVisible();
   await answer(page, 'phone');
   await button(page, 'Skip').click();
   await expect(button(page, 'Add another child')).toBeVisible();

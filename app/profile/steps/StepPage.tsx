@@ -7,6 +7,7 @@ import { Text } from '@/components/ui/Text';
 import { TextButton } from '@/components/ui/TextButton';
 import { useAnnouncement } from '@/components/ui/useAnnouncement';
 import { OFFLINE } from '@/services/ApiError';
+import { useProfilePrompt } from '@/stores/profilePrompt';
 import type { Answer, StepProps } from '../useAnswer';
 
 interface Props {
@@ -34,6 +35,7 @@ export function StepPage({
   const first = place.step === 1;
   const forward = place.step === place.total ? 'Finish' : 'Next';
   const failure = answer.failure === OFFLINE.message ? 'There was no connection.' : answer.failure;
+  const interrupts = useProfilePrompt((prompt) => prompt.resume !== null);
   useAnnouncement(`${count}. ${header.title}`);
 
   return (
@@ -60,6 +62,12 @@ export function StepPage({
       }
     >
       <StepBar {...place} />
+      <Notice
+        kind="info"
+        message={
+          first && interrupts ? 'That needs your profile first. Then we take you straight back.' : null
+        }
+      />
       {children}
       <Notice
         kind="error"
