@@ -16,7 +16,7 @@ export function PaymentsScreen(): ReactElement {
       <PagedList
         title="Payments"
         line="Entries and bookings"
-        ghost="Paid"
+        ghost="Fees"
         query={usePayments()}
         empty={{
           icon: 'card-outline',

@@ -1,10 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { PlayerRow } from '@/app/teams/PlayerRow';
 import { RemindEveryone } from '@/app/teams/RemindEveryone';
 import { Notice } from '@/components/ui/Notice';
 import { PersonRow } from '@/components/ui/PersonRow';
+import { Row } from '@/components/ui/Row';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import { Stack } from '@/components/ui/Stack';
 import { Status } from '@/components/ui/Status';
@@ -18,11 +19,16 @@ import { countOf } from '@/domain/rules/text';
 import { useMe } from '@/hooks/account';
 import type { EntryPlan } from '@/hooks/entryPlan';
 
+/** More would push the waivers and the fee out of sight. */
+const LEFT_OFF_SHOWN = 2;
+
 /** Every blocker at once, each with its fix. */
 export function EntryChecks({ plan, check }: { plan: EntryPlan; check: RosterCheck }): ReactElement {
   const navigation = useNavigation();
   const myName = useMe().data?.name ?? 'You';
   const { entering, unfit, unsigned, leftOff, ownerUnsigned } = check;
+  const [unfolded, setUnfolded] = useState(false);
+  const folded = !unfolded && leftOff.length > LEFT_OFF_SHOWN;
   const size = countOf(entering.length, 'player');
   const toSign = unsigned.length + Number(ownerUnsigned);
   const published = plan.roster.data?.waiverPublished;
@@ -43,7 +49,12 @@ export function EntryChecks({ plan, check }: { plan: EntryPlan; check: RosterChe
             )
           }
         />
-        {[...unfit, ...leftOff].map(row)}
+        {(folded ? unfit : [...unfit, ...leftOff]).map(row)}
+        {folded && (
+          <Row>
+            <TextButton label={`Show the ${leftOff.length} left off`} onPress={() => setUnfolded(true)} />
+          </Row>
+        )}
         {leftOff.length > 0 && (
           <Text variant="small" tone="quiet">
             Players you leave off can be added until the tournament starts.

@@ -4,9 +4,9 @@ import { NewTeamSheet } from '@/app/teams/NewTeamSheet';
 import { Loaded } from '@/components/Loaded';
 import { Page } from '@/components/Page';
 import { ChipRow } from '@/components/ui/ChipRow';
+import { EmptyState } from '@/components/ui/EmptyState';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import { Stack } from '@/components/ui/Stack';
-import { Text } from '@/components/ui/Text';
 import { TextButton } from '@/components/ui/TextButton';
 import { onlyOne } from '@/domain/rules/divisionChoice';
 import { useTeams } from '@/hooks/teams';
@@ -32,18 +32,22 @@ export function RegisterScreen({ navigation, route }: ScreenProps<'Register'>): 
         title="Team"
         trailing={<TextButton icon="add" label="New team" onPress={() => setCreating(true)} />}
       />
-      {teams.items.length === 0 ? (
-        <Text tone="quiet">You have no teams yet. Create one, then add its players.</Text>
-      ) : (
-        <ChipRow
-          label="Team"
-          options={teams.items.map(({ id, name }) => ({ value: id, label: name }))}
-          value={team?.id}
-          onChange={(id) => navigation.setParams({ teamId: id })}
-        />
-      )}
+      <ChipRow
+        label="Team"
+        options={teams.items.map(({ id, name }) => ({ value: id, label: name }))}
+        value={team?.id}
+        onChange={(id) => navigation.setParams({ teamId: id })}
+      />
       {teams.hasMore && <TextButton label="More teams" busy={teams.loadingMore} onPress={teams.loadMore} />}
     </Stack>
+  );
+  const noTeams = (
+    <EmptyState
+      icon="people-outline"
+      title="No teams yet"
+      line="Create one, add its players, and come back here to register."
+      action={{ label: 'New team', onPress: () => setCreating(true) }}
+    />
   );
 
   return (
@@ -59,7 +63,9 @@ export function RegisterScreen({ navigation, route }: ScreenProps<'Register'>): 
         />
       ) : (
         <Page title="Register a team" line={tournament.data?.title} ghost="Enter">
-          <Loaded query={tournament}>{() => <Loaded query={teams}>{() => teamChoice}</Loaded>}</Loaded>
+          <Loaded query={tournament}>
+            {() => <Loaded query={teams}>{(own) => (own.length > 0 ? teamChoice : noTeams)}</Loaded>}
+          </Loaded>
         </Page>
       )}
       <NewTeamSheet visible={creating} onClose={() => setCreating(false)} onCreated={buildTeam} />

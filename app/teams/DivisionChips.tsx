@@ -4,6 +4,7 @@ import { Stack } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import type { Tournament } from '@/domain/contract/tournaments';
 import { birthRangeLabel } from '@/domain/rules/age';
+import { formatDay } from '@/domain/rules/calendar';
 import type { EntryPlan } from '@/hooks/entryPlan';
 import { aimTeam } from '@/stores/entryPlans';
 
@@ -25,7 +26,7 @@ export function DivisionChips({ tournament, plan: { teamId, division }, ...chips
         onChange={(divisionId) => aimTeam(teamId, tournament.id, divisionId)}
       />
       <Text variant="small" tone="quiet">
-        {`${tournament.title} · ${division ? birthRangeLabel(division) : 'choose a division to check ages'}`}
+        {`${tournament.title} · ${division ? `${birthRangeLabel(division)} · ages on ${formatDay(division.cutoffDate)}` : 'choose a division to check ages'}`}
       </Text>
     </Stack>
   );

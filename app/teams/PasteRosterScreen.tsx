@@ -46,15 +46,23 @@ export default function PasteRosterScreen({ navigation, route }: ScreenProps<'Pa
           <Notice kind="error" message={form.message} />
           <Notice
             kind="good"
-            message={partlyAdded ? 'Added. Fix the other lines and add again; nobody is added twice.' : null}
+            message={
+              partlyAdded
+                ? `${countOf(players.length, 'player')} added. Fix the other lines to add them too; nobody is added twice.`
+                : null
+            }
           />
-          <Button
-            label={`Add ${players.length > 0 ? countOf(players.length, 'player') : 'players'}`}
-            busyLabel="Adding"
-            busy={form.busy}
-            disabled={players.length === 0}
-            onPress={form.submit}
-          />
+          {partlyAdded ? (
+            <Button label="Done" variant="black" onPress={navigation.goBack} />
+          ) : (
+            <Button
+              label={`Add ${players.length > 0 ? countOf(players.length, 'player') : 'players'}`}
+              busyLabel="Adding"
+              busy={form.busy}
+              disabled={players.length === 0}
+              onPress={form.submit}
+            />
+          )}
         </>
       }
     >

@@ -25,6 +25,7 @@ export function TeamFooter({ plan }: { plan: EntryPlan }): ReactElement {
     <>
       <Button
         label="Register"
+        variant={check?.entering.length === 0 ? 'pale' : 'orange'}
         disabled={!division || !check || held.length > 0}
         onPress={() =>
           division &&

@@ -2,6 +2,7 @@ import { type ReactElement, useState } from 'react';
 import type { ScreenProps } from '@/app/navigation/types';
 import { Loaded, RefreshFailure } from '@/components/Loaded';
 import { Page } from '@/components/Page';
+import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { MenuRow } from '@/components/ui/MenuRow';
 import { Row } from '@/components/ui/Row';
@@ -50,6 +51,8 @@ function TeamEditor({ team, navigation, route }: ScreenProps<'Team'> & { team: T
   const ready = plan.check?.entering.filter((player) => fitsDivision(player) && player.waiverSigned);
   const size = countOf(team.playerIds.length, 'player');
   const Player = editing ? EditedPlayerRow : PlayerRow;
+  const addPlayer = { label: 'Add player', onPress: () => navigation.navigate('AddPlayer', { teamId }) };
+  const pasteList = { label: 'Paste a list', onPress: () => navigation.navigate('PasteRoster', { teamId }) };
 
   return (
     <Page
@@ -82,18 +85,17 @@ function TeamEditor({ team, navigation, route }: ScreenProps<'Team'> & { team: T
           )
         }
       </Loaded>
-      <Row justify="space-around">
-        <TextButton
-          icon="add"
-          label="Add player"
-          onPress={() => navigation.navigate('AddPlayer', { teamId })}
-        />
-        <TextButton
-          icon="add"
-          label="Paste a list"
-          onPress={() => navigation.navigate('PasteRoster', { teamId })}
-        />
-      </Row>
+      {team.playerIds.length === 0 ? (
+        <>
+          <Button {...addPlayer} />
+          <Button {...pasteList} variant="black" />
+        </>
+      ) : (
+        <Row justify="space-around">
+          <TextButton icon="add" {...addPlayer} />
+          <TextButton icon="add" {...pasteList} />
+        </Row>
+      )}
       <RemindEveryone plan={plan} />
       <TeamEntries teamId={teamId} />
       <Sheet visible={picking} onClose={() => setPicking(false)} title="Check the roster for">

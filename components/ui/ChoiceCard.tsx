@@ -32,10 +32,13 @@ export function ChoiceCard({
       aria-checked={selected}
       disabled={disabled}
       onPress={onPress}
-      style={[styles.card, selected && styles.selected, disabled && styles.disabled]}
+      style={[styles.card, selected && styles.selected]}
     >
       <View style={styles.words}>
-        <Text variant={selected ? 'leadStrong' : 'lead'} tone={selected ? 'chosen' : 'ink'}>
+        <Text
+          variant={selected ? 'leadStrong' : 'lead'}
+          tone={selected ? 'chosen' : disabled ? 'quiet' : 'ink'}
+        >
           {label}
         </Text>
         {line ? (
@@ -44,7 +47,7 @@ export function ChoiceCard({
           </Text>
         ) : null}
       </View>
-      <View style={styles.pictogram}>
+      <View style={[styles.pictogram, disabled && styles.disabled]}>
         <Icon name={icon} size="hero" tone={selected ? 'bright' : 'ink'} />
       </View>
     </Tappable>
@@ -64,7 +67,7 @@ const styles = StyleSheet.create({
     borderColor: colors.edge,
   },
   selected: { padding: 0, borderWidth: 2, borderColor: colors.orange, backgroundColor: colors.orangeTint },
-  disabled: { opacity: 0.6 },
+  disabled: { opacity: 0.3 },
   words: { padding: space.sm },
   pictogram: { alignSelf: 'flex-end', marginRight: -space.xs, marginBottom: -space.sm },
 });

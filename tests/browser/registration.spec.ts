@@ -97,3 +97,16 @@ test.describe('without sandbox cards', () => {
     await expectOutcome(page, 'Cancelled');
   });
 });
+
+test('many left-off players fold away, and one is put back', async ({ page, facility }) => {
+  const coach = await readyToRegister(page, facility);
+  const [{ id }] = (await coach.call('listTeams')).items;
+  for (const name of ['Ana', 'Bo', 'Cy']) {
+    await coach.call('addTeamPlayer', { id, name, dob: '2001-01-01' });
+    await button(page, `Leave off ${name}`).click();
+  }
+  await expect(button(page, /^Put back/)).toHaveCount(0);
+  await button(page, 'Show the 3 left off').click();
+  await button(page, 'Put back Bo').click();
+  await expect(button(page, 'Register')).toBeDisabled();
+});

@@ -39,6 +39,7 @@ test('a bad line gets a message and stays to be fixed; the team is edited and de
   await expect(shown(page, /^Line 2: \S/)).toBeVisible();
   await button(page, 'Add 1 player').click();
   await expect(shown(page, 'Fix the other lines')).toBeVisible();
+  await expect(button(page, 'Done')).toBeVisible();
   await field(page, 'Players').fill('Eli Ruiz, 3/4/2017\nKai Begay');
   await button(page, 'Add 2 players').click();
   await button(page, 'Add date of birth for Kai Begay').click();

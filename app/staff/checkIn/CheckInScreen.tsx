@@ -45,7 +45,11 @@ export default function CheckInScreen(): ReactElement {
       query={{ ...log, items: entries, data: log.data && entries }}
       keyOf={({ id }) => id}
       renderItem={({ name, state, scannedAt }) => (
-        <PersonRow name={name ?? 'No name'} statuses={[STATUSES[state]]} detail={formatInstant(scannedAt)} />
+        <PersonRow
+          name={name ?? 'No name'}
+          statuses={[STATUSES[state]]}
+          detail={`${formatInstant(scannedAt)}${state === 'rejected' ? ' · not an active pass' : ''}`}
+        />
       )}
       empty={{ title: 'No check-ins yet', line: 'Scan a pass, and it shows here.' }}
     >
