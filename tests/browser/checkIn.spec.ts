@@ -1,5 +1,5 @@
 import { passesFor, scanOf, syncScansOf } from '../support/passes';
-import { button, expect, expectSoundScreen, shown, signInAs, test } from './support';
+import { button, expect, expectSoundScreen, shown, signInAs, test, untilSaved } from './support';
 import {
   banner,
   cutOffServer,
@@ -78,7 +78,7 @@ test('a scan that cannot be stored is not called checked in', async ({ page, fac
 test('with no list yet, the screen says so', async ({ page, facility }) => {
   const [kai] = await passesFor(facility, 'Kai');
   await signInAs(page, await facility.staff());
-  await page.waitForFunction(() => localStorage['tipoff.cache']?.includes('getMe'));
+  await untilSaved(page);
   await cutOffServer(page);
   await page.goto('/app/staff/check-in');
   await expect(shown(page, 'No pass list on this phone yet')).toBeVisible();

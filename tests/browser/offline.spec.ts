@@ -1,6 +1,6 @@
 import type { Page, Route } from '@playwright/test';
 import { eventWithTeams } from '../support/games';
-import { button, expect, field, shown, signInAs, test } from './support';
+import { button, expect, field, shown, signInAs, test, untilSaved } from './support';
 
 const isApi = ({ pathname }: URL) => !pathname.startsWith('/app/');
 const stored = (page: Page) => page.evaluate(() => JSON.stringify(localStorage));
@@ -12,7 +12,7 @@ test('the schedule is readable after a restart with the API out of reach, until 
   const { coach, addGame } = await eventWithTeams(facility);
   await addGame('21:30');
   await signInAs(page, coach);
-  await expect.poll(() => stored(page)).toContain('homeTeamName');
+  await untilSaved(page, 'getSchedule', 'homeTeamName');
 
   await page.route(isApi, (route) => route.abort());
   await page.routeWebSocket(/socket\.io/, (socket) => socket.close());

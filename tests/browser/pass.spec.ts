@@ -2,7 +2,7 @@ import { readFileSync } from 'node:fs';
 import type { Page } from '@playwright/test';
 import { prepareZXingModule, readBarcodes } from 'zxing-wasm/reader';
 import { passOf } from '../support/passes';
-import { button, expect, expectSoundScreen, shown, signInAs, test } from './support';
+import { button, expect, expectSoundScreen, shown, signInAs, test, untilSaved } from './support';
 import { cutOffServer } from './support/desk';
 
 prepareZXingModule({
@@ -20,7 +20,7 @@ test('passes that were never opened can be read offline after a restart', async 
   const requests: string[] = [];
   page.on('request', (request) => requests.push(request.url()));
   await signInAs(page, dana);
-  await page.waitForFunction(() => localStorage['tipoff.cache']?.includes('listMyPasses'));
+  await untilSaved(page, 'listMyPasses');
   await cutOffServer(page);
   await page.reload();
 

@@ -11,6 +11,13 @@ export const button = (page: Page, name: string | RegExp) =>
 export const field = (page: Page, label: string) => onScreen(page.getByLabel(label, { exact: true }));
 export const shown = (page: Page, text: string | RegExp) => onScreen(page.getByText(text));
 
+/** The cache is written a moment after a read, so a restart with no server must wait for it. */
+export const untilSaved = (page: Page, ...reads: string[]) =>
+  page.waitForFunction(
+    (names) => names.every((name) => localStorage['tipoff.cache']?.includes(name)),
+    ['getMe', ...reads],
+  );
+
 /** Starts the app already signed in, at a path under /app/ such as `teams/ID`. */
 export async function signInAs(page: Page, member: { id: string; token: string }, path = '') {
   await page.goto('/openapi.json');

@@ -1,7 +1,7 @@
 import { expect, type Page } from '@playwright/test';
 import config from '../../../playwright.config';
 import type { Facility } from '../../support/facility';
-import { button, shown, signInAs } from './app';
+import { button, shown, signInAs, untilSaved } from './app';
 import { FAKE_CAMERA_ARGS, showToCamera } from './fakeCamera';
 
 const usual = config.use.launchOptions;
@@ -25,6 +25,7 @@ export async function openDesk(page: Page, facility: Facility) {
   await signInAs(page, await facility.staff(), 'staff/check-in');
   await expect(shown(page, /updated just now/)).toBeVisible();
   await reader;
+  await untilSaved(page);
 }
 
 /** Holds a code up to the camera, and expects these words in the banner. */
