@@ -16,6 +16,7 @@ import {
   DATES_THE_LIST,
   ENDS_WITH_STAFF_ROLE,
   FAMILY_DETAILS,
+  FAMILY_ROLE,
   STAFF_ROLE,
   STARTS_WITH_ADULT_ROLE,
   TITLE,
@@ -38,14 +39,16 @@ export function isTitle(line: string, today: Day): boolean {
   return line.startsWith('```') || TITLE.test(opening) || /\broster\W*$/i.test(rest);
 }
 
+/** The parts of a line, of which a role would be a whole one. */
+function partsOf(text: string): string[] {
+  return text.split(/[\t;|,()[\]]| [–—-] /).map((part) => part.trim());
+}
+
 export function isAdultsLine(line: string): boolean {
   const text = withoutListMark(line).trim();
   if (STARTS_WITH_ADULT_ROLE.test(text)) return true;
-  const cells = takeDates(text)
-    .rest.replace(DATE_MARK, '\t')
-    .split(/[\t;|,()[\]]| [–—-] /)
-    .map((cell) => cell.trim());
-  return cells.some((cell) => STAFF_ROLE.test(cell)) || ENDS_WITH_STAFF_ROLE.test(cells[0] ?? '');
+  const parts = partsOf(takeDates(text).rest.replace(DATE_MARK, '\t'));
+  return parts.some((part) => STAFF_ROLE.test(part)) || ENDS_WITH_STAFF_ROLE.test(parts[0] ?? '');
 }
 
 /** The date on a line such as "DOB: 3/4/17", or null when the line says anything else. */
@@ -75,6 +78,12 @@ export function readTypedLine(line: string): Entry {
   const [dateText = null] = dates;
   const partOfDate = dateText === null ? findPartOfDate(rest) : null;
   if (partOfDate !== null) return { problem: notAWholeDate(partOfDate) };
+  const [, ...afterName] = dateText === null ? partsOf(tabbed) : [];
+  if (afterName.some((part) => FAMILY_ROLE.test(part))) {
+    return {
+      problem: `${quoted(line)} may be a parent. Remove the line or, for a player, keep only the name.`,
+    };
+  }
 
   const [beforeDate = '', afterDate = ''] = rest.split(DATE_MARK);
   const before = namePieces(beforeDate);

@@ -12,6 +12,7 @@ const NOT_KNOWN = 'n/?a|tb[ad]|unknown|none|null|missing|pending|not (?:known|gi
 
 export const ADULT_ROLE = new RegExp(`^(?:${STAFF}|${FAMILY})$`, 'i');
 export const STAFF_ROLE = new RegExp(`^(?:${STAFF})$`, 'i');
+export const FAMILY_ROLE = new RegExp(`^(?:\\S+['’]s? )?(?:${FAMILY})$`, 'i');
 // Parent is also a surname: "Parent, Eli" and "Eli Parent" are players.
 export const STARTS_WITH_ADULT_ROLE = new RegExp(
   `^(?:${STAFF}|${FAMILY})(?![\\p{L}'’]|[,\\t] ?\\p{L}+(?:$|[,\\t]| \\d))`,
