@@ -10,7 +10,7 @@ const SECOND = 1000;
 function holdWords(expiresAt: number, now: number): string {
   const left = expiresAt - now;
   if (left <= 0) return 'The time to pay has run out.';
-  // The margin is for a phone whose clock is behind the server's.
+  // The margin is for the server's time reaching the phone late, or not yet.
   if (left > UNPAID_HOLD * 1.5) return `Held until ${formatInstant(expiresAt - 1)}`;
   return `Held for ${new Date(left).toISOString().slice(14, 19)}`;
 }

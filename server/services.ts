@@ -25,7 +25,7 @@ export async function connectServices(
     log,
     db,
     writer: createWriter(db),
-    sockets: createSockets(),
+    sockets: createSockets(clock),
     media: openMediaStore(settings.dataDir),
     providers: paymentProviders(settings),
     setupCode: settings.setupCode ?? newCode(20),

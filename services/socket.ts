@@ -2,6 +2,7 @@ import { io, type Socket } from 'socket.io-client';
 import type { Notification } from '@/domain/contract/notifications';
 import type { ServerEvents, Topic } from '@/domain/contract/realtime';
 import { onReconnect } from '@/stores/connection';
+import { setServerTime } from '@/stores/serverClock';
 import { currentToken, endSignIn } from '@/stores/signIn';
 import { checkConnection } from './reachability';
 import { serverUrl } from './serverUrl';
@@ -31,6 +32,7 @@ export function openSocket(token: string, { onConnect, onChanged }: Handlers): (
     reconnectionDelayMax: LONGEST_BACKOFF_MS,
   });
   socket.on('connect', onConnect);
+  socket.on('time', setServerTime);
   socket.on('changed', onChanged);
   socket.on('notification', (notification) => {
     onChanged(['notifications']);

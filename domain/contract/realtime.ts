@@ -30,6 +30,8 @@ export type Topic =
  * `not_signed_in`, and the server closes the socket when its sign-in ends.
  */
 export interface ServerEvents {
+  /** The server's clock, sent once on connecting. */
+  time: (now: number) => void;
   notification: (notification: Notification) => void;
   changed: (topics: Topic[]) => void;
 }

@@ -20,7 +20,7 @@ export interface Sockets {
 const STAFF_ROOM = 'staff';
 const BROADCAST_GAP = 1000;
 
-export function createSockets(): Sockets {
+export function createSockets(clock: () => number): Sockets {
   const io = new Server<object, ServerEvents>({
     transports: ['websocket'],
     serveClient: false,
@@ -60,6 +60,7 @@ export function createSockets(): Sockets {
       () => socket.conn.close(),
     );
   });
+  io.on('connection', (socket) => socket.emit('time', clock()));
 
   return {
     listen(server, identifyMember) {

@@ -1,4 +1,4 @@
-import { MINUTE } from '../../domain/rules/facilityTime';
+import { HOUR, MINUTE } from '../../domain/rules/facilityTime';
 import { button, expect, expectSoundScreen, shown, signInAs, test } from './support';
 import { chip, countTaps, expectOutcome, tab } from './support/entries';
 
@@ -73,6 +73,16 @@ test('an entry left pending expires, and says why', async ({ page, facility }) =
   await facility.runScheduler();
   await expect(shown(page, 'It expired before it was paid.')).toBeVisible();
 });
+
+for (const hours of [1, -1]) {
+  test(`the countdown is right on a phone whose clock is ${hours} h off`, async ({ page, facility }) => {
+    await page.clock.setSystemTime(Date.now() + hours * HOUR);
+    await readyToRegister(page, facility);
+    await chip(page, 'Card left pending').click();
+    await button(page, 'Register').click();
+    await expect(page.getByRole('timer')).toHaveText(/Held for 29:\d\d/);
+  });
+}
 
 test.describe('without sandbox cards', () => {
   test.use({ facilityOptions: { env: { PAYMENTS: 'desk' } } });

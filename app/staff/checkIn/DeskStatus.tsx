@@ -10,7 +10,7 @@ import { MINUTE } from '@/domain/rules/facilityTime';
 import { formatWait } from '@/domain/rules/inquiryQueue';
 import { countOf } from '@/domain/rules/text';
 import { usePassListDownload } from '@/hooks/checkIns';
-import { useNow } from '@/hooks/useNow';
+import { usePhoneNow } from '@/hooks/useNow';
 import { useOnline } from '@/stores/connection';
 import { usePassList } from '@/stores/passList';
 import { syncScans, useScanQueue } from '@/stores/scanQueue';
@@ -21,7 +21,7 @@ export function DeskStatus({ pending }: { pending: number }): ReactElement {
   const list = usePassList((passes) => passes.list);
   const syncFailure = useScanQueue((queue) => queue.syncFailure);
   const online = useOnline();
-  const now = useNow();
+  const now = usePhoneNow();
   const age = list ? now - list.loadedAt : 0;
 
   return (
