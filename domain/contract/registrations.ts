@@ -33,7 +33,10 @@ export type Registration = z.infer<typeof Registration>;
 export const StaffEntry = RegistrationSummary.extend({
   ownerName: z.string(),
   players: z.array(
-    RosterPlayer.extend({ signedBy: z.string().nullable(), earlierDobs: z.array(z.string()) }),
+    RosterPlayer.pick({ id: true, name: true, dob: true, age: true, eligible: true, reason: true }).extend({
+      signedBy: z.string().nullable(),
+      earlierDobs: z.array(z.string()),
+    }),
   ),
   payment: DeskPayment.nullable(),
   history: z.array(StaffAction),

@@ -1,18 +1,21 @@
 import type { Input, Output } from '../../domain/contract';
-import type { Registration, RegistrationSummary } from '../../domain/contract/registrations';
+import type { Registration, RegistrationSummary, StaffEntry } from '../../domain/contract/registrations';
 import type { RosterPlayer } from '../../domain/contract/teams';
+import { type AgeLimit, eligibility } from '../../domain/rules/age';
 import { isStaff } from '../../domain/rules/roles';
 import { findPayment, paymentsWithIds, toPayment } from '../models/payments';
 import { entryRoster, type RosterRow } from '../models/players';
-import { AFTER_EVERY_ID, groupBy, idsOf, loadPage, mapPage, toPage } from '../models/queries';
+import { AFTER_EVERY_ID, groupBy, idsOf, mapPage, toPage } from '../models/queries';
 import {
+  type EnteredPlayerRow,
+  enteredPlayers,
   entriesInDivision,
   entriesOfOwner,
   entriesOfTeam,
   type EntryRow,
-  entrySigners,
   findEntry,
 } from '../models/registrations';
+import { shownName } from '../models/users';
 import type { Caller, Reading } from './context';
 import { loadDeskNotes, toDeskPayment } from './deskPayments';
 import { toRosterPlayer } from './playerViews';
@@ -100,6 +103,18 @@ export async function listRegistrations(
   return mapPage(toPage(rows), toSummary);
 }
 
+function toStaffRoster(rows: EnteredPlayerRow[], limit: AgeLimit): StaffEntry['players'] {
+  const players: StaffEntry['players'] = [];
+  for (const { id, name, dob, signedName: signedBy, earlierDob } of rows) {
+    if (players.at(-1)?.id !== id) {
+      const { age, eligible, reason } = eligibility(dob, limit);
+      players.push({ id, name: shownName(name), dob, age, eligible, reason, signedBy, earlierDobs: [] });
+    }
+    if (earlierDob) players.at(-1)?.earlierDobs.push(earlierDob);
+  }
+  return players;
+}
+
 export async function listDivisionEntries(
   view: Reading,
   caller: Caller,
@@ -113,20 +128,13 @@ export async function listDivisionEntries(
   const payments = await paymentsWithIds(view.db, paymentIds);
   const userIds = [...page.items.map(({ ownerId }) => ownerId), ...payments.map(({ userId }) => userId)];
   const notes = await loadDeskNotes(view, userIds, [...entryIds, ...paymentIds]);
-  const signersIn = groupBy(await entrySigners(view.db, entryIds), (row) => row.registrationId);
+  const playersOn = groupBy(await enteredPlayers(view.db, entryIds), (row) => row.registrationId);
 
-  return loadPage(page, async (entry) => {
-    const players = toEntryPlayers(view, caller, entry, await rosterOfEntry(view, entry, caller.id));
-    const recordsOf = groupBy(signersIn(entry.id), (row) => row.playerId);
+  return mapPage(page, (entry) => {
     const payment = payments.find((row) => row.id === entry.paymentId);
     return Object.assign(toSummary(entry), {
       ownerName: notes.nameOf(entry.ownerId),
-      players: players.map((player) =>
-        Object.assign(player, {
-          signedBy: recordsOf(player.id)[0]?.signedName ?? null,
-          earlierDobs: recordsOf(player.id).flatMap((row) => row.earlierDob ?? []),
-        }),
-      ),
+      players: toStaffRoster(playersOn(entry.id), entry),
       payment: payment ? toDeskPayment(payment, notes) : null,
       history: notes.historyOf(entry.id),
     });

@@ -29,7 +29,7 @@ export function validWaiverId(row: PlayerRow, today: Day): string | null {
   return isAdult(row.dob, today) ? row.ownWaiverId : row.guardianWaiverId;
 }
 
-/** The one place that decides who sees a date of birth. */
+/** Outside the staff's own routes, the one place that decides who sees a date of birth. */
 export function toPlayer(row: PlayerRow, caller: Caller, today: Day): Player {
   const editable = canEdit(row, caller);
   return {

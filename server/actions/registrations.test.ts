@@ -185,3 +185,28 @@ test('the owner withdraws a free entry only while it has no games', async () => 
   await staff.call('deleteGame', game);
   expect((await coach.call('withdrawEntry', entry)).status).toBe('cancelled');
 });
+
+test('staff see each entry with its own players, once each however often a date changed', async () => {
+  const [staff, first, second] = [
+    await facility.staff(),
+    await facility.member(),
+    await facility.member({ name: 'Rae Tso' }),
+  ];
+  const [{ id }] = (await facility.tournament()).divisions;
+  const heat = await facility.registeredTeam(first, id, 'Heat', 2);
+  await facility.registeredTeam(second, id, 'Owls', 1);
+  await facility.registeredTeam(second, id, 'Empty', 0);
+  for (const dob of ['2017-01-01', '2017-02-02'])
+    await staff.call('updatePlayer', { id: heat.playerIds[0], dob });
+  expect((await staff.call('listDivisionEntries', { id })).items).toMatchObject([
+    { teamName: 'Empty', players: [] },
+    { teamName: 'Owls', players: [{ name: 'Owls Player 1', signedBy: 'Rae Tso', earlierDobs: [] }] },
+    {
+      teamName: 'Heat',
+      players: [
+        { name: 'Heat Player 1', dob: '2017-02-02', age: 10, earlierDobs: ['2018-03-04', '2017-01-01'] },
+        { name: 'Heat Player 2', signedBy: first.name, earlierDobs: [] },
+      ],
+    },
+  ]);
+});

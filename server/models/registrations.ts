@@ -122,15 +122,27 @@ export const setWaiverOnUnfinishedEntries = prepared(
 );
 
 /** One row for each player and earlier date of birth. */
-export const entrySigners = preparedForIds((db, registrationIds) =>
+export const enteredPlayers = preparedForIds((db, registrationIds) =>
   db
     .selectFrom('entryPlayers')
-    .innerJoin('waivers', 'waivers.id', 'waiverId')
+    .innerJoin('users', 'users.id', 'playerId')
+    .leftJoin('waivers', 'waivers.id', 'waiverId')
     .leftJoin('earlierDobs', 'earlierDobs.userId', 'playerId')
-    .select(['registrationId', 'playerId', 'signedName', 'earlierDobs.dob as earlierDob'])
+    .select([
+      'registrationId',
+      'users.id',
+      'name',
+      'users.dob',
+      'signedName',
+      'earlierDobs.dob as earlierDob',
+    ])
     .where('registrationId', 'in', registrationIds)
+    .orderBy('registrationId')
+    .orderBy('playerId')
     .orderBy('earlierDobs.id'),
 );
+
+export type EnteredPlayerRow = Awaited<ReturnType<typeof enteredPlayers>>[number];
 
 export const nextEntryToExpire = preparedOne((db) =>
   db
