@@ -36,3 +36,7 @@ export function notAWholeDate(text: string): string {
 export function severalNames(text: string): string {
   return `${quoted(text)} may be more than one name. Keep only the player's, or add headings such as Name, Date of birth and Parent.`;
 }
+
+export function mayBeParent(line: string): string {
+  return `${quoted(line)} may be a parent. Remove the line or, for a player, keep only the name.`;
+}

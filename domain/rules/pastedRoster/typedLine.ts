@@ -1,6 +1,6 @@
 import type { Day } from '../calendar';
 import { couldBePlayersBirth, DATE_MARK, findPartOfDate, takeDates } from './dates';
-import { type Entry, noName, notAWholeDate, quoted, severalNames } from './entry';
+import { type Entry, mayBeParent, noName, notAWholeDate, quoted, severalNames } from './entry';
 import { cellsOf, SEPARATORS, SPACES } from './lines';
 import {
   nameFrom,
@@ -76,13 +76,11 @@ export function readTypedLine(line: string): Entry {
     };
   }
   const [dateText = null] = dates;
-  const partOfDate = dateText === null ? findPartOfDate(rest) : null;
-  if (partOfDate !== null) return { problem: notAWholeDate(partOfDate) };
-  const [, ...afterName] = dateText === null ? partsOf(tabbed) : [];
-  if (afterName.some((part) => FAMILY_ROLE.test(part))) {
-    return {
-      problem: `${quoted(line)} may be a parent. Remove the line or, for a player, keep only the name.`,
-    };
+  if (dateText === null) {
+    const partOfDate = findPartOfDate(rest);
+    if (partOfDate !== null) return { problem: notAWholeDate(partOfDate) };
+    const afterName = partsOf(tabbed).slice(1);
+    if (afterName.some((part) => FAMILY_ROLE.test(part))) return { problem: mayBeParent(line) };
   }
 
   const [beforeDate = '', afterDate = ''] = rest.split(DATE_MARK);
